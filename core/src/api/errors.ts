@@ -1,0 +1,73 @@
+/** Every error code, with its HTTP status and its English message. The app words each in its own language. */
+export const ERRORS = {
+  // General
+  invalid: [400, 'The request is malformed.'],
+  unauthenticated: [401, 'Sign in first.'],
+  forbidden: [403, 'Your role does not allow this.'],
+  not_linked: [403, 'This account is not linked to a utility.'],
+  not_found: [404, 'There is no such record.'],
+  duplicate: [409, 'This was saved already.'],
+  too_large: [413, 'The request is too large.'],
+  id_conflict: [422, 'This id was already used for something else.'],
+  too_many: [429, 'Too many requests. Wait a moment and try again.'],
+  internal: [500, 'The server could not finish this. Try again.'],
+
+  // Customers and tariffs
+  customer_no_taken: [422, 'Another customer has this number.'],
+  customer_erased: [422, "This customer's data has been erased."],
+  has_bills: [422, 'A customer with bills, payments or a balance can only be deactivated.'],
+  opening_locked: [422, 'This cannot be edited after the first bill or payment.'],
+  tariff_inactive: [422, 'This tariff is no longer in use.'],
+  tariff_name_taken: [422, 'Another tariff has this name.'],
+  date_in_future: [422, 'The date is in the future.'],
+  date_too_early: [422, 'The date is before the last confirmed reading or meter replacement.'],
+  final_below_last: [422, "The old meter's final reading is below its last confirmed reading."],
+
+  // Photos
+  not_an_image: [400, 'The file is not a JPEG, PNG or WebP picture.'],
+  image_damaged: [400, 'The picture is cut short or damaged.'],
+  heic_unsupported: [400, 'HEIC pictures are not supported. Send it as JPEG.'],
+  image_too_large: [413, 'The picture is over 20 MB or 120 megapixels.'],
+  photo_missing: [422, 'The server has no such photo.'],
+
+  // Readings
+  negative_usage: [
+    422,
+    'The value is below the previous reading, so usage would be negative. If the meter rolled over, a manager can mark that. If the previous reading was too high and is paid, a manager records the previous value again with a note, and usage is 0 until the meter catches up.',
+  ],
+  value_too_long: [422, 'The value has more digits than the meter has black wheels.'],
+  beyond_final_reading: [422, 'The value is above the final reading of the meter that was removed.'],
+  already_read: [422, 'This month already has a confirmed reading.'],
+  superseded: [422, 'The customer has a later bill. The next reading will bill this water.'],
+  before_first_period: [422, 'This month is before the first one that the customer is billed for.'],
+  period_not_allowed: [422, 'A reading is for the month it was taken in, or the month before.'],
+  note_required: [422, 'A typed reading with no photo needs a note.'],
+  reading_locked: [422, 'Only the latest confirmed reading can be changed, and only until its bill is paid.'],
+  not_pending: [422, 'This reading is not waiting for review.'],
+  reading_held: [422, 'This reading is held for a month that has not begun.'],
+
+  // Bills and payments
+  amount_too_large: [422, 'The amount is too large to be exact.'],
+  overpayment: [422, 'The amount is more than the customer owes.'],
+  paid_on_out_of_range: [422, 'The day of payment must be within the last 60 days.'],
+  not_reversible: [422, 'Only cash can be reversed, and only once.'],
+  exceeds_credit: [422, "The amount is more than the customer's credit."],
+  no_penalty: [422, 'That bill has no penalty of this amount left to waive.'],
+  not_voidable: [422, 'Only a "not read" bill can be voided.'],
+  period_open: [422, 'That month is not over yet.'],
+
+  // Accounts and privacy
+
+  // WhatsApp and QRIS
+
+  // Import and reports
+} as const satisfies Record<string, readonly [status: number, message: string]>;
+
+export type ErrorCode = keyof typeof ERRORS;
+
+/** An error answer. A refusal adds the facts that explain it, such as `balance` or `previousValue`. */
+export interface ErrorBody extends Record<string, unknown> {
+  code: ErrorCode;
+  message: string;
+  field?: string;
+}

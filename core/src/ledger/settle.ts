@@ -1,0 +1,103 @@
+import { sum } from '../money';
+import { periodOf, type Day } from '../period';
+import { afterBill, afterCharge, afterCredit, openAccount } from './account';
+import type { Account, BillFacts, Penalty } from './account';
+import { billFigures, VOID_FIGURES, type BillFigures } from './bill-figures';
+
+export interface LedgerBill extends BillFacts {
+  isVoid: boolean;
+}
+
+export interface LedgerPayment {
+  id: string;
+  seq: number;
+  amount: number;
+  paidOn: Day;
+}
+
+/** A manager's dated entry. Its amount is what it adds to the balance, so forgiveness is negative. */
+export interface LedgerEntry {
+  seq: number;
+  kind: 'adjustment' | 'reversal' | 'refund';
+  amount: number;
+  day: Day;
+  /** The payment that a reversal undoes. */
+  paymentId: string | null;
+  /** The bill whose penalty an adjustment waives. */
+  billId: string | null;
+}
+
+/** Everything that ever moved one customer's balance. */
+export interface Ledger {
+  openingBalance: number;
+  bills: readonly LedgerBill[];
+  payments: readonly LedgerPayment[];
+  entries: readonly LedgerEntry[];
+}
+
+export interface Settled {
+  account: Account;
+  /** By bill id. `penalties` has lost those that turned out not to be owed. */
+  bills: Map<string, BillFigures & { penalties: Penalty[] }>;
+}
+
+function afterEntry(account: Account, { seq, kind, amount, day }: LedgerEntry): Account {
+  if (amount < 0) return afterCredit(account, -amount, null);
+  const charged = afterCharge(account, {
+    seq,
+    kind: 'adjustment',
+    billId: null,
+    period: periodOf(day),
+    amount,
+  });
+  return kind === 'refund' ? { ...charged, cover: charged.cover - amount } : charged;
+}
+
+/** A penalty falls away when money that was paid in time is recorded late, or the overdue bill is lowered. */
+function penaltiesOwed(bill: LedgerBill, account: Account, payments: readonly LedgerPayment[]): Penalty[] {
+  return bill.penalties.filter(({ period, dueDate }) => {
+    const short = account.unmet.find((late) => late.period === period)?.short ?? 0;
+    return (
+      short > sum(payments, ({ seq, paidOn, amount }) => (seq > bill.seq && paidOn <= dueDate ? amount : 0))
+    );
+  });
+}
+
+/** Replays a ledger in the order it was written, giving the account and every bill's figures. */
+export function settle(ledger: Ledger): Settled {
+  // Reversed cash never paid anything, so it and its reversal drop out together.
+  const reversed = new Set(ledger.entries.map((entry) => entry.paymentId));
+  const payments = ledger.payments.filter((payment) => !reversed.has(payment.id));
+  // A waived penalty stays on its bill: taking it back as well would forgive it twice.
+  const waived = new Set(ledger.entries.map((entry) => entry.billId));
+  const lines = [...ledger.bills, ...payments, ...ledger.entries].sort((a, b) => a.seq - b.seq);
+
+  let account = openAccount(ledger.openingBalance);
+  const issued: { bill: LedgerBill; balanceAtIssue: number }[] = [];
+  const bills: Settled['bills'] = new Map();
+  for (const line of lines) {
+    if ('paidOn' in line) {
+      account = afterCredit(account, line.amount, line.paidOn);
+    } else if ('kind' in line) {
+      if (line.kind !== 'reversal') account = afterEntry(account, line);
+    } else if (line.isVoid) {
+      bills.set(line.id, { ...VOID_FIGURES, penalties: [] });
+    } else {
+      const bill = waived.has(line.id)
+        ? line
+        : { ...line, penalties: penaltiesOwed(line, account, payments) };
+      issued.push({ bill, balanceAtIssue: account.balance });
+      account = afterBill(account, bill);
+    }
+  }
+
+  for (const { bill, balanceAtIssue } of issued) {
+    bills.set(bill.id, { ...billFigures(bill, balanceAtIssue, account.debts), penalties: bill.penalties });
+  }
+  const billedThrough =
+    ledger.bills
+      .map((bill) => bill.period)
+      .sort()
+      .at(-1) ?? null;
+  return { account: { ...account, seq: lines.at(-1)?.seq ?? 0, billedThrough }, bills };
+}
