@@ -1,0 +1,254 @@
+import { describe, expect, test } from 'vitest';
+import { readList } from './read-list';
+
+const read = (...lines: string[]) => readList(Buffer.from(lines.join('\r\n')));
+
+async function customers(...lines: string[]) {
+  const list = await read(...lines);
+  expect(list.findings.problems).toEqual([]);
+  return list.customers;
+}
+const problems = async (...lines: string[]) => (await read(...lines)).findings.problems;
+const HEADER = 'No Pelanggan;Nama;WA;Stand;Tunggakan';
+
+describe('what treasurers save', () => {
+  const expected = [
+    {
+      customerNo: '007',
+      name: 'Contoh Ani',
+      address: 'RT 02, Kidul',
+      whatsapp: '+6285700001111',
+      meterNo: 'A-7',
+      tariff: 'Rumah',
+      initialReading: 2300,
+      openingBalance: 15000,
+    },
+    {
+      customerNo: '008',
+      name: 'Contoh Budi',
+      address: 'Lor',
+      whatsapp: '',
+      meterNo: 'A-8',
+      tariff: 'Niaga',
+      initialReading: 0,
+      openingBalance: 0,
+    },
+  ];
+
+  test.each([';', ',', '\t'])(
+    'titles, a counter, extra columns, gaps, totals and signatures, split by %j',
+    async (separator) => {
+      const lines = [
+        '\uFEFFBUKU PELANGGAN, AIR BERSIH',
+        'Keadaan Desember 2026',
+        '',
+        'NO|HUTANG|NAMA PELANGGAN |ID PEL|Alamat|Telp|Meteran|Gol.|Stand Meter|Ket',
+        '1|2|3|4|5|6|7|8|9|10',
+        '1|"Rp 15.000,-"| Contoh  Ani|007|"RT 02, Kidul"|857-0000-1111|A-7|Rumah|2.300|baru',
+        '|||||||||',
+        'DUSUN LOR',
+        '2|-|Contoh Budi|008|Lor|-|A-8|Niaga|0|',
+        '3|0||||||||',
+        'JUMLAH|15.000|||||||2.300|',
+        '',
+        '||Mengetahui||||Sukamaju 5 Januari 2027',
+        '||Ketua||||Bendahara',
+        '',
+        '||Contoh Ketua||||Contoh Bendahara',
+      ];
+      const list = await read(...lines.map((line) => line.replaceAll('|', separator)));
+      expect(list.findings.problems).toEqual([]);
+      expect(list.customers).toMatchObject(expected);
+      expect(list.columns.filter(({ field }) => field === null).map(({ heading }) => heading)).toEqual([
+        'NO',
+        'Ket',
+      ]);
+      expect(list.findings.notices.map(({ row }) => row)).toEqual([8, 10, 11, 13, 14, 16]);
+    },
+  );
+
+  test.each([
+    ['Rp 40.000,-', 40000],
+    ['Rp. 40.000', 40000],
+    ['Rp40,000.00', 40000],
+    ['40.000,00', 40000],
+    ['40,000', 40000],
+    ['40000.00', 40000],
+    ['40 000', 40000],
+    ['1.040.000', 1040000],
+    ['IDR 40,000', 40000],
+    ['-', 0],
+    [' Rp -   ', 0],
+    ['', 0],
+    ['Lunas', 0],
+    ['-5.000', -5000],
+    ['(5.000)', -5000],
+    ['-Rp5.000', -5000],
+    ['Rp (5.000)', -5000],
+    ['Rp -5.000', -5000],
+    ['500', 500],
+  ])('reads the debt %j', async (text, openingBalance) => {
+    expect(await customers(HEADER, `1;Contoh;;5;${text}`)).toMatchObject([{ openingBalance }]);
+  });
+
+  test.each([
+    '081200001234',
+    '81200001234',
+    '6281200001234',
+    '+62 812-0000-1234',
+    "'081200001234",
+    '="081200001234"',
+    '\u202A+62 812\u20110000\u20111234\u202C',
+  ])('reads the phone %j', async (text) =>
+    expect(await customers(HEADER, `1;Contoh;${text};5;0`)).toMatchObject([{ whatsapp: '+6281200001234' }]),
+  );
+
+  test('starts from the end reading, or from the start one where the meter was not read', async () => {
+    const rows = await customers(
+      'Kode;Nama;Stand Akhir;Stand Awal;Pemakaian',
+      'A1;Contoh;135;120;15',
+      'A2;Contoh;;90;',
+    );
+    expect(rows.map((row) => row.initialReading)).toEqual([135, 90]);
+  });
+
+  test('starts from the newest of a run of months', async () => {
+    const rows = await customers(
+      'Kode;Nama;Stand Nov;Stand Des;Stand Jan',
+      'A1;Contoh;10;20;30',
+      'A2;Contoh;10;25;',
+    );
+    expect(rows.map((row) => row.initialReading)).toEqual([30, 25]);
+  });
+
+  test.each([
+    [
+      'names on the upper line',
+      'No;Nama;Nomor;;Alamat;;Stand Meter;;Tunggakan;',
+      ';;Pelanggan;Meter;RT;RW;Awal;Akhir;Bulan;Rp',
+    ],
+    [
+      'names on the lower line',
+      ';;Nomor;;Alamat;;Stand Meter;;Tunggakan;',
+      'No;Nama;Pelanggan;Meter;RT;RW;Awal;Akhir;Bulan;Rp',
+    ],
+  ])('joins a header of two lines, %s', async (_, upper, lower) => {
+    expect(
+      await customers('DAFTAR TUNGGAKAN', upper, lower, '1;Contoh;0042;M9;01;02;120;135;2;80.000'),
+    ).toMatchObject([
+      {
+        customerNo: '0042',
+        meterNo: 'M9',
+        address: 'RT 01 RW 02',
+        initialReading: 135,
+        openingBalance: 80000,
+      },
+    ]);
+  });
+
+  test('follows a header that comes again in another order', async () => {
+    const rows = await customers(
+      'Kode;Nama;Stand;Hutang',
+      'A1;Contoh;10;5000',
+      'Jumlah;;;5000',
+      'Kode;Nama;Hutang;Stand',
+      'B1;Contoh;7000;20',
+    );
+    expect(rows).toMatchObject([
+      { initialReading: 10, openingBalance: 5000 },
+      { initialReading: 20, openingBalance: 7000 },
+    ]);
+  });
+
+  test('takes sep=, ditto marks, statuses and a customer whose name starts like a total', async () => {
+    const rows = await customers(
+      'sep=;',
+      'Kode;Nama;Dusun;Status',
+      'A1;Total Motor;Lor;Aktif',
+      'A2;Jumlah Contoh;sda;dicabut',
+      'A3;Contoh;-"-;Non-aktif',
+    );
+    expect(rows.map(({ address, status }) => [address, status])).toEqual([
+      ['Lor', 'active'],
+      ['Lor', 'disconnected'],
+      ['Lor', 'inactive'],
+    ]);
+  });
+
+  test('ignores a status column that says who has paid', async () => {
+    expect(await customers('Kode;Nama;Status', 'A1;Contoh;Lunas')).toMatchObject([{ status: undefined }]);
+  });
+
+  test('tells what it had to assume', async () => {
+    const { findings } = await read('No;Nama;Tagihan;Tunggakan', '1;Contoh;9000;5000', ';Jumlah;9000;6000');
+    expect(findings.problems).toEqual([]);
+    expect(findings.notices).toMatchObject([
+      { code: 'counter_as_number', column: 'No' },
+      { code: 'charge_ignored', column: 'Tagihan' },
+      { code: 'row_skipped', row: 3 },
+      { code: 'total_differs', amount: 6000 },
+      { code: 'no_reading', amount: 1 },
+    ]);
+  });
+});
+
+describe('what cannot be right', () => {
+  test.each([
+    ['2;Contoh;6.28E+12;5;0', 'scientific_number', 'WA'],
+    ['2;Contoh;6,28123E+12;5;0', 'scientific_number', 'WA'],
+    ['1,2E+11;Contoh;;5;0', 'scientific_number', 'No Pelanggan'],
+    ['01-Feb;Contoh;;5;0', 'became_date', 'No Pelanggan'],
+    ['2;Contoh;0812;5;0', 'bad_phone', 'WA'],
+    ['2;Contoh;081200001234 / 081200005678;5;0', 'bad_phone', 'WA'],
+    ['2;Contoh;;12,5;0', 'not_whole_number', 'Stand'],
+    ['2;Contoh;;rusak;0', 'not_whole_number', 'Stand'],
+    ['2;Contoh;;-4;0', 'out_of_range', 'Stand'],
+    ['2;Contoh;;5;40rb', 'not_whole_number', 'Tunggakan'],
+    ['2;Contoh;;5;40.000,50', 'not_whole_number', 'Tunggakan'],
+    ['2;Contoh;;5;#REF!', 'formula_error', 'Tunggakan'],
+    ['2;Contoh;;5;3', 'debt_too_small', 'Tunggakan'],
+    ['1;Contoh;;5;0', 'repeated_number', 'No Pelanggan'],
+    [';Contoh;;5;0', 'missing_value', 'No Pelanggan'],
+    [';Contoh;;;', 'missing_value', 'No Pelanggan'],
+    ['2;;;5;0', 'missing_value', 'Nama'],
+    ['2;Contoh;;5;40;000', 'extra_cells', undefined],
+    ['2;"Contoh;;5;0\n3;Contoh;;5;0', 'broken_quote', undefined],
+  ])('names the row, column and cause in %j', async (line, code, column) => {
+    const [first] = await problems('Judul', '', HEADER, '1;Contoh;;5;0', line);
+    expect([first?.code, first?.row, first?.column]).toEqual([code, 5, column]);
+  });
+
+  test('names the cell that is not UTF-8', async () => {
+    const { findings } = await readList(Buffer.from('Kode;Nama;Stand (m³)\nA1;Contoh André;5', 'latin1'));
+    expect(findings.problems).toMatchObject([{ code: 'not_utf8', row: 2, column: 'Nama', letter: 'B' }]);
+  });
+
+  test.each([
+    ['not_utf8', Buffer.from(`\uFEFF${HEADER}`, 'utf16le')],
+    ['old_workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
+    ['unreadable_file', Buffer.from('ffd8ffe000104a46494600010100', 'hex')],
+    ['unreadable_file', Buffer.from('PK\x03\x04 cut short')],
+    ['no_header', Buffer.alloc(0)],
+    ['no_header', Buffer.from('1;Contoh;5')],
+    ['no_customers', Buffer.from(HEADER)],
+    ['missing_column', Buffer.from('Nama;Stand\nContoh;5')],
+    ['two_columns', Buffer.from('Kode;Nama;Hutang;Tunggakan\nA1;Contoh;5000;7000')],
+    ['two_columns', Buffer.from('Kode;Nama;Stand Des;Stand Nov\nA1;Contoh;20;10')],
+    ['unclear_column', Buffer.from('Kode;Nama;Meteran\nA1;Contoh;4512')],
+    ['unclear_column', Buffer.from('Kode;Nama;Saldo\nA1;Contoh;5000')],
+    ['unclear_column', Buffer.from('Kode;Nama;Stand Awal;Stand Hasil Cek\nA1;Contoh;5;9')],
+    ['debt_negative', Buffer.from('Kode;Nama;Hutang\nA1;Contoh;-5000\nA2;Contoh;-7000\nA3;Contoh;-9000')],
+    ['debt_negative', Buffer.from('Kode;Nama;Hutang\nA1;Contoh;-5000\nA2;Contoh;7000\n;Jumlah;12000')],
+    ['end_below_start', Buffer.from('Kode;Nama;Awal;Akhir\nA1;Contoh;120;0')],
+    ['unknown_status', Buffer.from('Kode;Nama;Status\nA1;Contoh;Aktif\nA2;Contoh;Pindah')],
+  ])('refuses a file with %s', async (code, bytes) => {
+    expect((await readList(bytes)).findings.problems.map((problem) => problem.code)).toEqual([code]);
+  });
+
+  test('refuses more than 50,000 rows, and lists only the first of many problems', async () => {
+    const rows = (count: number) => Array.from({ length: count }, (_, at) => `${at};Contoh;;x;0`).join('\n');
+    expect(await problems(HEADER, rows(50_001))).toEqual([{ code: 'too_many_rows' }]);
+    const { findings } = await read(HEADER, rows(300));
+    expect([findings.problems.length, findings.problemCount]).toEqual([200, 300]);
+  });
+});
