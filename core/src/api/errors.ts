@@ -61,6 +61,8 @@ export const ERRORS = {
   // WhatsApp and QRIS
 
   // Import and reports
+  list_too_large: [413, 'The file is over 10 MB.'],
+  list_has_problems: [422, 'Nothing was saved. `rows` names each problem in the file.'],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof ERRORS;

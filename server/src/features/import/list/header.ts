@@ -11,6 +11,7 @@ export interface Header {
   columns: Column[];
   /** The row that holds the name's heading. */
   row: Row;
+  nameHeading?: string;
   /** Whether the next row is the header's second line. */
   takesNext: boolean;
   /** How many columns were understood. */
@@ -44,7 +45,9 @@ export function headerAt(rows: Row[], at: number): Header | undefined {
   const kinds = new Set(
     best.filter(({ meaning }) => isUnderstood(meaning)).map(({ meaning }) => meaning?.kind),
   );
-  return kinds.size >= 2 ? { columns: best, row, takesNext, score: score(best) } : undefined;
+  return kinds.size >= 2
+    ? { columns: best, row, nameHeading: row.cells[name]?.text, takesNext, score: score(best) }
+    : undefined;
 }
 
 function isSecondLine(row: Row, first: Row, name: number): boolean {

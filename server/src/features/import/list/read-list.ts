@@ -2,6 +2,7 @@ import { LIST_LIMITS, type ListColumn } from '@core/customer-list';
 import { readCsv } from '../file/read-csv';
 import { readWorkbook } from '../file/read-workbook';
 import { columnLetter, filledCells, type Row, type Sheet, UnusableFile } from '../file/sheet';
+import { inTurns } from '../in-turns';
 import { checkDebts, checkTotal } from './check-debts';
 import { Findings } from './findings';
 import { COUNTER } from './headings';
@@ -43,7 +44,7 @@ export async function readList(bytes: Buffer, onlySheet?: string): Promise<Custo
         list.findings.notice({ code: 'sheet_skipped', sheet: sheet.name });
     }
     const seenHeadings = new Set<string>();
-    for (const table of chosen) readTable(table, list, seenHeadings);
+    for (const table of chosen) await readTable(table, list, seenHeadings);
     refuseRepeatedNumbers(list);
     checkDebts(list.customers, list.findings);
     const unread = list.customers.filter(({ initialReading }) => initialReading === undefined).length;
@@ -79,7 +80,7 @@ function withoutSideLists(tables: ReadTable[]): ReadTable[] {
   return tables.filter(({ sheet }) => sheets.has(sheet));
 }
 
-function readTable(table: ReadTable, list: CustomerList, seenHeadings: Set<string>): void {
+async function readTable(table: ReadTable, list: CustomerList, seenHeadings: Set<string>): Promise<void> {
   const { header, layout, customers, skipped, statedDebt } = table;
   const { findings } = list;
   const sheet = table.sheet.name;
@@ -103,7 +104,9 @@ function readTable(table: ReadTable, list: CustomerList, seenHeadings: Set<strin
   for (const problem of layout.problems) findings.refuse({ ...problem, sheet, row: header.row.number });
   if (layout.problems.length > 0) return;
 
-  const read = customers.map(customerReader(table, layout, findings.refuse));
+  const read: ListedCustomer[] = [];
+  const readCustomer = customerReader(table, layout, findings.refuse);
+  for await (const rows of inTurns(customers)) read.push(...rows.map(readCustomer));
   for (const customer of read) list.customers.push(customer);
   for (const row of skipped)
     findings.notice({ code: 'row_skipped', sheet, row: row.number, value: summary(row) });

@@ -2,7 +2,7 @@ import { type Cell, filledCells, type Row } from '../file/sheet';
 import type { Column } from './header';
 import type { Layout } from './layout';
 import type { Table } from './tables';
-import { isNothing, readCount, readDebt, readPhone } from './values';
+import { isNothing, readCount, readDebt } from './values';
 
 export interface SortedRows {
   customers: Row[];
@@ -65,14 +65,15 @@ function contentsOf(row: Row, { header }: Table, { single, readings }: Layout): 
   const debt = readDebt(cell(single.openingBalance));
   const isFigure = (value: unknown): boolean => typeof value === 'number' && value !== 0;
   const isLabel = (text = ''): boolean => /\p{L}/u.test(text) && !TOTAL.test(text);
-  const hasPhone = (phone = readPhone(cell(single.whatsapp))): boolean =>
-    typeof phone === 'string' && phone !== '';
   return {
     name: cell(single.name)?.text,
     isNumbered: /\d/.test(number) && !/ \p{L}{3,} /u.test(number) && !TOTAL.test(number),
     isCounted: /^\d+\.?$/.test(cell(counter)?.text ?? ''),
     hasDetails: isLabel(cell(single.tariff)?.text) || /\d/.test(cell(single.meterNo)?.text ?? ''),
-    hasFigures: isFigure(debt) || readings.some((column) => isFigure(readCount(cell(column)))) || hasPhone(),
+    hasFigures:
+      isFigure(debt) ||
+      readings.some((column) => isFigure(readCount(cell(column)))) ||
+      /^\+?[\d -]{9,16}$/.test(cell(single.whatsapp)?.text ?? ''),
     debt: typeof debt === 'number' ? debt : 0,
   };
 }

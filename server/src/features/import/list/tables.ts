@@ -27,7 +27,7 @@ export function findTables(sheet: Sheet): Table[] {
     const row = sheet.rows[at];
     if (!row) continue;
     const table = tables.at(-1);
-    const header = table && looksLikeData(row) ? undefined : headerAt(sheet.rows, at);
+    const header = !table || mayRepeat(table.header, row) ? headerAt(sheet.rows, at) : undefined;
     if (header) {
       tables.push({ sheet, header, rows: [] });
       if (header.takesNext) at += 1;
@@ -38,11 +38,9 @@ export function findTables(sheet: Sheet): Table[] {
   return tables;
 }
 
-/** Spares nearly every row the search for a header, which never starts with a code or a count. */
-function looksLikeData(row: Row): boolean {
-  return row.cells.some(
-    (cell) => cell && !cell.isDate && /^\S*\d$/.test(cell.text) && !/^m3$/i.test(cell.text),
-  );
+/** Spares nearly every row the full search for a header. */
+function mayRepeat({ nameHeading }: Header, row: Row): boolean {
+  return row.cells.some((cell) => cell && (cell.text === nameHeading || /^n ?a ?m ?[ae]\b/i.test(cell.text)));
 }
 
 /** Office tables put "1 2 3 4" or "(1) (2) (3)" under their headings. */
