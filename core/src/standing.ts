@@ -33,7 +33,8 @@ export interface ReadingAttempt extends Sighting, Evidence {
 
 /** The meter that a reading for that month is measured against. */
 export function meterFor({ account, meter, beforeHeldPhoto }: Standing, period: Period): Meter {
-  return beforeHeldPhoto && account.fillable?.period === period ? beforeHeldPhoto : meter;
+  const replacesHeldPhoto = account.fillable?.basis === 'held_photo' && account.fillable.period === period;
+  return (replacesHeldPhoto && beforeHeldPhoto) || meter;
 }
 
 /** Why that month cannot be read, or null if it can. */

@@ -8,6 +8,8 @@ export interface Sighting {
   takenOn: Day;
   /** The wheels went past their highest number and began again at zero. */
   rollover: boolean;
+  /** Set when it is already known which meter was seen. */
+  meterId?: string | null;
 }
 
 export interface Usage {
@@ -33,7 +35,11 @@ export function startingPoint(
 ): Omit<Usage, 'usageM3'> & { removal?: Replacement } {
   const point = { meterId: meter.meterId, previousValue: meter.value, carriedM3: 0 };
   for (const swap of meter.replacements) {
-    if (isOfOldMeter(sighting, swap, point.previousValue)) return { ...point, removal: swap };
+    const isOld =
+      sighting.meterId === undefined
+        ? isOfOldMeter(sighting, swap, point.previousValue)
+        : sighting.meterId === point.meterId;
+    if (isOld) return { ...point, removal: swap };
     point.carriedM3 += Math.max(0, (swap.oldMeterFinalReading ?? 0) - point.previousValue);
     point.previousValue = swap.startReading;
     point.meterId = swap.id;

@@ -1,0 +1,6 @@
+import type { Feature } from '../http/api';
+import { accounts } from './accounts/routes';
+import { system } from './system/routes';
+
+/** Jobs that are due together run in this order. */
+export const FEATURES: Feature[] = [system, accounts];

@@ -1,0 +1,85 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Logger } from 'pino';
+import { SettableClock, systemClock, type Clock } from './clock';
+import { openDatabase, type Database } from './db/database';
+import { migrate } from './db/migrate';
+import { postgresDriver } from './db/postgres';
+import { sqliteDriver } from './db/sqlite';
+import { ScriptedReader } from './gateways/ocr/scripted-reader';
+import { PhotoStore } from './gateways/photos/photo-store';
+import { Jobs } from './jobs';
+import { openLog } from './log';
+import type { MeterReader } from './ocr/meter-reader';
+import { createMeterReader } from './ocr/threaded-reader';
+import type { Settings } from './settings';
+
+/** Everything outside the features' own code. */
+export interface Services {
+  settings: Settings;
+  log: Logger;
+  database: Database;
+  jobs: Jobs;
+  photos: PhotoStore;
+  /** Where uploads wait while they are checked. */
+  uploadFolder: string;
+  clock: Clock;
+  ocr: MeterReader;
+  /** The fakes behind the gateways above. Null on a real server. */
+  standIns: StandIns | null;
+}
+
+export interface StandIns {
+  clock: SettableClock;
+  ocr: ScriptedReader;
+}
+
+type Gateways = Pick<Services, keyof StandIns>;
+
+function realGateways(): Gateways {
+  return {
+    clock: systemClock,
+    ocr: createMeterReader(),
+  };
+}
+
+function fakeGateways(): StandIns {
+  return {
+    clock: new SettableClock(),
+    ocr: new ScriptedReader(createMeterReader()),
+  };
+}
+
+/** The only place that chooses between the databases, and between real and fake gateways. */
+export async function openServices(settings: Settings): Promise<Services> {
+  const { DATA_DIR, DATABASE_URL } = settings;
+  const uploadFolder = join(DATA_DIR, 'uploads');
+  await mkdir(uploadFolder, { recursive: true, mode: 0o700 });
+
+  const log = openLog(settings);
+  const database = openDatabase(
+    DATABASE_URL
+      ? postgresDriver(DATABASE_URL, (err) => log.error({ err }))
+      : sqliteDriver(join(DATA_DIR, 'billing.sqlite')),
+  );
+  await migrate(database);
+
+  const standIns = settings.STAND_INS ? fakeGateways() : null;
+  return {
+    settings,
+    log,
+    database,
+    jobs: new Jobs(log),
+    photos: new PhotoStore(join(DATA_DIR, 'photos')),
+    uploadFolder,
+    standIns,
+    ...(standIns ?? realGateways()),
+  };
+}
+
+/** Lets work in hand finish first. */
+export async function closeServices(services: Services): Promise<void> {
+  await services.jobs.stop();
+  await services.ocr.close();
+  await services.database.unscoped.destroy();
+}
