@@ -81,6 +81,7 @@ export const listNoticeSchema = placeSchema.extend({
     'total_differs',
     'credit',
     'name_differs',
+    'name_replaced',
   ]),
   value: z.string().optional(),
   amount: z.number().optional(),
