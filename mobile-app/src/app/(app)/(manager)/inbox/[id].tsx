@@ -1,0 +1,1 @@
+export { InboxMessageScreen as default } from '@/screens/InboxMessageScreen';

@@ -1,0 +1,1 @@
+export { SlipsScreen as default } from '@/screens/SlipsScreen';

@@ -1,0 +1,1 @@
+export { QrisSetupScreen as default } from '@/screens/QrisSetupScreen';

@@ -1,0 +1,1 @@
+export { WhatsappSetupScreen as default } from '@/screens/WhatsappSetupScreen';

@@ -1,0 +1,1 @@
+export { TariffEditScreen as default } from '@/screens/TariffEditScreen';

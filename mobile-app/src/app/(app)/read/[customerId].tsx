@@ -1,0 +1,1 @@
+export { MeterReadingScreen as default } from '@/screens/MeterReadingScreen';

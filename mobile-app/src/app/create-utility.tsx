@@ -1,0 +1,1 @@
+export { CreateUtilityScreen as default } from '@/screens/CreateUtilityScreen';

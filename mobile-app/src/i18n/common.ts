@@ -1,0 +1,113 @@
+import type { FieldProblem } from '@core/api/field-problems';
+
+import type { Pair, Words } from './words';
+
+export const common = {
+  appName: ['Tagihan Air Desa', 'Village Water Billing'],
+  demo: ['demo', 'demo'],
+  language: ['Bahasa', 'Language'],
+  back: ['Kembali', 'Back'],
+  close: ['Tutup', 'Close'],
+  cancel: ['Batal', 'Cancel'],
+  save: ['Simpan', 'Save'],
+  saved: ['Tersimpan', 'Saved'],
+  add: ['Tambah', 'Add'],
+  edit: ['Ubah', 'Edit'],
+  all: ['Semua', 'All'],
+  retry: ['Coba lagi', 'Try again'],
+  loading: ['Memuat', 'Loading'],
+  showMore: ['Tampilkan lagi', 'Show more'],
+  copied: ['Teks disalin', 'Text copied'],
+  clearSearch: ['Hapus pencarian', 'Clear the search'],
+  noMatch: ['Tidak ada yang cocok', 'Nothing matches'],
+  noMatchHint: ['Coba kata lain, atau ubah saringan.', 'Try other words, or change the filter.'],
+  needsConnection: ['Perlu sambungan internet', 'This needs a connection'],
+  loadFailed: ['Gagal dimuat', 'This could not be loaded'],
+  notRefreshed: [
+    'Belum bisa diperbarui. Yang tampil mungkin bukan yang terbaru.',
+    'This could not be refreshed, so it may be out of date.',
+  ],
+  checkFields: ['Periksa isian yang bertanda merah.', 'Check the fields marked in red.'],
+  notFound: ['Halaman tidak ditemukan', 'There is no such page'],
+  crashed: ['Layar ini gagal dibuka', 'This screen could not be opened'],
+  crashedHint: [
+    'Data yang sudah disimpan tetap aman. Periksa sambungan, lalu coba lagi.',
+    'What was saved is safe. Check your connection and try again.',
+  ],
+  toDashboard: ['Ke Beranda', 'Go to the Dashboard'],
+  m3: ['{{value, whole}} m³', '{{value, whole}} m³'],
+  formerOfficer: ['Mantan petugas', 'Former officer'],
+  roles: { manager: ['Pengelola', 'Manager'], officer: ['Petugas', 'Officer'] },
+  methods: { cash: ['Tunai', 'Cash'], qris: ['QRIS', 'QRIS'], ewallet: ['Dompet digital', 'E-wallet'] },
+  discard: {
+    title: ['Buang isian?', 'Discard what you typed?'],
+    message: ['Isian ini belum disimpan.', 'It has not been saved.'],
+    confirm: ['Buang', 'Discard'],
+    cancel: ['Lanjut mengisi', 'Keep editing'],
+  },
+  photo: {
+    label: ['Foto meter', 'Meter photo'],
+    none: ['Tanpa foto', 'No photo'],
+    failed: ['Foto tidak bisa dimuat', 'The photo could not be loaded'],
+    zoomIn: ['Perbesar foto', 'Zoom in'],
+    zoomOut: ['Perkecil foto', 'Zoom out'],
+  },
+  navigation: ['Menu utama', 'Main menu'],
+  sections: {
+    dashboard: ['Beranda', 'Dashboard'],
+    customers: ['Pelanggan', 'Customers'],
+    inbox: ['Pesan', 'Inbox'],
+    reports: ['Laporan', 'Reports'],
+    runs: ['Penagihan', 'Billing Runs'],
+    tariffs: ['Tarif', 'Tariffs'],
+    officers: ['Petugas', 'Officers'],
+    import: ['Impor', 'Import'],
+    sync: ['Antrean', 'Sync Queue'],
+    settings: ['Pengaturan', 'Settings'],
+    more: ['Lainnya', 'More'],
+  },
+} as const satisfies Words;
+
+export const fields = {
+  required: ['Wajib diisi.', 'This is required.'],
+  invalid: ['Isian ini tidak sah.', 'This is not valid.'],
+  not_whole: ['Tulis angka bulat, tanpa pecahan.', 'Type a whole number, with no fraction.'],
+  too_small: ['Paling sedikit {{limit, whole}}.', 'The least allowed is {{limit, whole}}.'],
+  too_big: ['Paling banyak {{limit, whole}}.', 'The most allowed is {{limit, whole}}.'],
+  too_long: ['Paling panjang {{limit}} huruf.', 'Use at most {{limit}} characters.'],
+  not_positive: ['Harus lebih dari 0.', 'This must be more than 0.'],
+  not_zero: ['Tidak boleh 0.', 'This must not be 0.'],
+  not_email: [
+    'Tulis alamat e-mail, misalnya nama@contoh.id.',
+    'Type an e-mail address, such as name@example.com.',
+  ],
+  not_phone: ['Tulis nomor HP, misalnya 0812 3456 7890.', 'Type a phone number, such as 0812 3456 7890.'],
+  not_timezone: ['Zona waktu tidak dikenal.', 'This time zone is not known.'],
+  too_many_blocks: ['Paling banyak 5 blok.', 'A tariff has at most 5 blocks.'],
+  blocks_not_ascending: ['Harus di atas blok sebelumnya.', 'This must be above the block before it.'],
+  last_block_not_open: ['Hanya blok terakhir yang tanpa batas.', 'Only the last block has no limit.'],
+} as const satisfies Record<FieldProblem, Pair>;
+
+export const commonErrors = {
+  unreachable: [
+    'Server tidak terjangkau. Periksa sinyal, lalu coba lagi.',
+    'The server cannot be reached. Check your signal and try again.',
+  ],
+  unexpected: ['Terjadi kesalahan. Coba lagi.', 'Something went wrong. Try again.'],
+  invalid: ['Ada isian yang tidak sah.', 'Something in this is not valid.'],
+  unauthenticated: ['Sesi sudah berakhir. Silakan masuk lagi.', 'Your session has ended. Sign in again.'],
+  forbidden: ['Hanya pengelola yang bisa melakukan ini.', 'Only a manager can do this.'],
+  not_linked: ['Akun ini belum terhubung ke layanan air.', 'This account is not linked to a utility.'],
+  not_found: ['Data ini tidak ada, atau sudah dihapus.', 'This record does not exist, or was deleted.'],
+  duplicate: ['Ini sudah tersimpan.', 'This was saved already.'],
+  too_large: ['Kiriman terlalu besar.', 'This is too large to send.'],
+  id_conflict: [
+    'Percobaan sebelumnya ternyata sudah tersimpan dengan isi lain. Periksa dulu hasilnya.',
+    'An earlier try was saved after all, with other values. Check the result first.',
+  ],
+  too_many: [
+    'Terlalu sering. Tunggu sebentar, lalu coba lagi.',
+    'Too many tries. Wait a moment and try again.',
+  ],
+  internal: ['Server gagal menyelesaikannya. Coba lagi.', 'The server could not finish this. Try again.'],
+} as const satisfies Words;

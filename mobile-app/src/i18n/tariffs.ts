@@ -1,0 +1,3 @@
+import type { Words } from './words';
+
+export const tariffs = {} as const satisfies Words;
