@@ -2,6 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { SettableClock, systemClock, type Clock } from './clock';
+import { checkStorage, SQLITE_FILE } from './db/check-storage';
 import { openDatabase, type Database } from './db/database';
 import { migrate } from './db/migrate';
 import { postgresDriver } from './db/postgres';
@@ -52,6 +53,7 @@ function fakeGateways(): StandIns {
 
 /** The only place that chooses between the databases, and between real and fake gateways. */
 export async function openServices(settings: Settings): Promise<Services> {
+  await checkStorage(settings);
   const { DATA_DIR, DATABASE_URL } = settings;
   const uploadFolder = join(DATA_DIR, 'uploads');
   await mkdir(uploadFolder, { recursive: true, mode: 0o700 });
@@ -60,7 +62,7 @@ export async function openServices(settings: Settings): Promise<Services> {
   const database = openDatabase(
     DATABASE_URL
       ? postgresDriver(DATABASE_URL, (err) => log.error({ err }))
-      : sqliteDriver(join(DATA_DIR, 'billing.sqlite')),
+      : sqliteDriver(join(DATA_DIR, SQLITE_FILE)),
   );
   await migrate(database);
 

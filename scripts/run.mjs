@@ -1,0 +1,57 @@
+// The way in for npm's scripts. It runs before anything is installed, so it is plain JavaScript on Node alone.
+import { spawnSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+const ROOT = join(import.meta.dirname, '..');
+/** Set while this script installs, since npm then calls it again for `prepare`. */
+const INSTALLING = 'VILLAGE_WATER_BILLING_INSTALLING';
+
+/** @typedef {Record<string, { version?: string, optional?: boolean }>} Packages */
+
+/**
+ * @param {string} command
+ * @param {string[]} args
+ * @param {NodeJS.ProcessEnv} env
+ */
+function run(command, args, env = {}) {
+  // Standard output is kept for the command itself: `npm pack` prints only the tarball's name there.
+  const { status } = spawnSync(command, args, {
+    cwd: ROOT,
+    stdio: ['ignore', process.stderr, 'inherit'],
+    env: { ...process.env, ...env },
+  });
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+/**
+ * @param {string} lockFile
+ * @returns {Packages}
+ */
+function packagesIn(lockFile) {
+  const path = join(ROOT, lockFile);
+  return existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')).packages : {};
+}
+
+function installWhatIsMissing() {
+  const installed = packagesIn('node_modules/.package-lock.json');
+  const isComplete = Object.entries(packagesIn('package-lock.json')).every(
+    ([path, { version, optional }]) => path === '' || optional || installed[path]?.version === version,
+  );
+  if (isComplete) return;
+
+  console.error('Installing the dependencies…');
+  const npm = process.env.npm_execpath;
+  if (!npm) throw new Error('Run this through npm.');
+  const verb = Object.keys(installed).length === 0 ? ['ci'] : ['install', '--no-save'];
+  // An outer `npm install -g` or `npm pack --dry-run` would hand its flags down.
+  const here = ['--include=dev', '--global=false', '--dry-run=false', `--prefix=${ROOT}`];
+  run(process.execPath, [npm, ...verb, ...here], { [INSTALLING]: '1' });
+}
+
+if (!process.env[INSTALLING]) {
+  installWhatIsMissing();
+  run(process.execPath, ['--import', 'tsx', 'scripts/build.ts']);
+  // Whatever follows is a command of the built program, which reads it from the same arguments.
+  if (process.argv.length > 2) await import(new URL('../dist/server/main.js', import.meta.url).href);
+}
