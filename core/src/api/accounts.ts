@@ -68,23 +68,46 @@ export const getMe = endpoint({
   response: z.object({ user: User, utility: Utility.nullable(), needsSetupCode: z.boolean() }),
 });
 
+export const updateMe = endpoint({
+  method: 'PATCH',
+  path: '/me',
+  access: 'signedIn',
+  summary: "Change the signed-in user's name",
+  body: z.object({ name: requiredText(100) }).partial(),
+  response: User,
+});
+
+const UtilityTerms = z.object({
+  name: requiredText(100),
+  latePenalty: rupiah,
+  dueDay: z.int().min(1).max(28),
+});
+
 export const createUtility = endpoint({
   method: 'POST',
   path: '/utilities',
   access: 'signedIn',
   summary: 'Create a utility and become its manager',
-  body: z.object({
+  body: UtilityTerms.extend({
     id,
-    name: requiredText(100),
     timezone: timezone.default('Asia/Jakarta'),
-    latePenalty: rupiah.default(0),
-    dueDay: z.int().min(1).max(28).default(20),
+    latePenalty: UtilityTerms.shape.latePenalty.default(0),
+    dueDay: UtilityTerms.shape.dueDay.default(20),
     firstPeriod: period.optional(),
     managerName: text(100).optional(),
     setupCode: text(40).optional(),
   }),
   response: Utility,
   status: 201,
+});
+
+export const updateUtility = endpoint({
+  method: 'PATCH',
+  path: '/utility',
+  access: 'manager',
+  summary: "Change the utility's name, late penalty or due day",
+  body: UtilityTerms.partial(),
+  response: Utility,
 });
 
 export const inviteUser = endpoint({

@@ -18,7 +18,6 @@ export const ERRORS = {
   has_bills: [422, 'A customer with bills, payments or a balance can only be deactivated.'],
   opening_locked: [422, 'This cannot be edited after the first bill or payment.'],
   tariff_inactive: [422, 'This tariff is no longer in use.'],
-  tariff_name_taken: [422, 'Another tariff has this name.'],
   date_in_future: [422, 'The date is in the future.'],
   date_too_early: [422, 'The date is before the last confirmed reading or meter replacement.'],
   final_below_last: [422, "The old meter's final reading is below its last confirmed reading."],
@@ -57,6 +56,22 @@ export const ERRORS = {
   period_open: [422, 'That month is not over yet.'],
 
   // Accounts and privacy
+  wrong_code: [401, 'The code is wrong, used or expired.'],
+  passkey_unknown: [401, 'This passkey does not sign anyone in here.'],
+  account_inactive: [403, 'This account has been deactivated. Ask a manager.'],
+  https_required: [403, 'Use HTTPS. A server behind a proxy needs the setting TRUST_PROXY.'],
+  setup_code_wrong: [403, "Creating a utility takes the set-up code printed in the server's terminal."],
+  already_linked: [422, 'This account already belongs to a utility.'],
+  email_taken: [422, 'This address is already on your staff list.'],
+  last_manager: [422, 'The last manager must hand over or close the utility first.'],
+  other_managers: [422, 'Only the last manager can close the utility.'],
+  name_mismatch: [422, "This is not the utility's name."],
+  passkey_rejected: [422, 'The passkey could not be checked.'],
+  has_debt: [422, 'The balance is not 0. Choose to write the debt off, or to keep it until it is settled.'],
+  has_credit: [422, 'Credit is refunded, never written off.'],
+  already_requested: [422, 'This customer has an open request for deletion.'],
+  notice_failed: [422, 'The resident could not be told on WhatsApp. Try again, or tell them in person.'],
+  mail_failed: [503, 'The e-mail could not be sent. Try again.'],
 
   // WhatsApp and QRIS
 
