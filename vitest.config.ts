@@ -9,7 +9,7 @@ export default defineConfig({
     },
   },
   test: {
-    include: ['core/**/*.test.ts', 'server/**/*.test.ts'],
+    include: ['core/**/*.test.ts', 'server/**/*.test.ts', 'mobile-app/queue-tests/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
