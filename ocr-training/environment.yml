@@ -1,0 +1,11 @@
+channels:
+  - conda-forge
+dependencies:
+  - python=3.11
+  - pytorch-cpu=2.13
+  - py-opencv=5.0
+  - numpy=2.4
+  - onnx=1.22
+  - pillow=12
+  - ruff=0.16
+  - mypy=2.3

@@ -1,0 +1,1 @@
+"""Draws water meters and trains the two networks that read them."""

@@ -1,0 +1,1 @@
+"""Everything the networks ever see is drawn here. Pixels are RGB."""
