@@ -9,6 +9,12 @@ import { postgresDriver } from './db/postgres';
 import { sqliteDriver } from './db/sqlite';
 import { ScriptedReader } from './gateways/ocr/scripted-reader';
 import { PhotoStore } from './gateways/photos/photo-store';
+import { FakeQris } from './gateways/qris/fake';
+import type { QrisGateway } from './gateways/qris/gateway';
+import { SnapQris } from './gateways/qris/snap';
+import { CloudApiWhatsApp } from './gateways/whatsapp/cloud-api';
+import { FakeWhatsApp } from './gateways/whatsapp/fake';
+import type { WhatsAppGateway } from './gateways/whatsapp/gateway';
 import { Jobs } from './jobs';
 import { openLog } from './log';
 import type { MeterReader } from './ocr/meter-reader';
@@ -26,6 +32,8 @@ export interface Services {
   uploadFolder: string;
   clock: Clock;
   ocr: MeterReader;
+  whatsapp: WhatsAppGateway;
+  qris: QrisGateway;
   /** The fakes behind the gateways above. Null on a real server. */
   standIns: StandIns | null;
 }
@@ -33,13 +41,17 @@ export interface Services {
 export interface StandIns {
   clock: SettableClock;
   ocr: ScriptedReader;
+  whatsapp: FakeWhatsApp;
+  qris: FakeQris;
 }
 
 type Gateways = Pick<Services, keyof StandIns>;
 
-function realGateways(): Gateways {
+function realGateways(settings: Settings): Gateways {
   return {
     clock: systemClock,
+    whatsapp: new CloudApiWhatsApp({ baseUrl: settings.WHATSAPP_BASE_URL }),
+    qris: new SnapQris(settings.QRIS_PROVIDERS, systemClock),
     ocr: createMeterReader(),
   };
 }
@@ -47,6 +59,8 @@ function realGateways(): Gateways {
 function fakeGateways(): StandIns {
   return {
     clock: new SettableClock(),
+    whatsapp: new FakeWhatsApp(),
+    qris: new FakeQris(),
     ocr: new ScriptedReader(createMeterReader()),
   };
 }
@@ -75,7 +89,7 @@ export async function openServices(settings: Settings): Promise<Services> {
     photos: new PhotoStore(join(DATA_DIR, 'photos')),
     uploadFolder,
     standIns,
-    ...(standIns ?? realGateways()),
+    ...(standIns ?? realGateways(settings)),
   };
 }
 

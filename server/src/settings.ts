@@ -1,5 +1,7 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { providerList } from './gateways/qris/provider';
+import { serviceUrl } from './gateways/service-url';
 
 const flag = z.stringbool().default(false);
 
@@ -12,6 +14,9 @@ const Settings = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   STAND_INS: flag,
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+  WHATSAPP_BASE_URL: serviceUrl.default('https://graph.facebook.com/v26.0'),
+  WHATSAPP_SENDS_PER_SECOND: z.coerce.number().int().min(1).max(1000).optional(),
+  QRIS_PROVIDERS: providerList.default([]),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
 });
 

@@ -74,6 +74,20 @@ export const ERRORS = {
   mail_failed: [503, 'The e-mail could not be sent. Try again.'],
 
   // WhatsApp and QRIS
+  whatsapp_off: [422, 'WhatsApp is not set up for this utility.'],
+  no_number: [422, 'The customer has no WhatsApp number.'],
+  opted_out: [422, 'The customer asked for no more messages. They can reply MULAI to get them again.'],
+  bill_void: [422, 'A void bill is not sent.'],
+  no_public_url: [422, "The server's operator has not set its public address (PUBLIC_URL)."],
+  account_in_use: [422, 'Another utility already uses this account.'],
+  bad_signature: [401, 'The signature is wrong.'],
+  not_matched: [422, 'Match the photo to a customer first.'],
+  inbox_item_done: [422, 'This photo has already been accepted or rejected.'],
+  qris_off: [422, 'QRIS is not set up for this utility.'],
+  qris_unavailable: [502, 'The QRIS provider gave no QR. Try again, or take cash.'],
+  qris_limit: [422, 'One QRIS payment is at most Rp10.000.000.'],
+  qr_pending: [422, 'A QR may still be paid. Try again once it has run out, within 15 minutes.'],
+  nothing_owed: [422, 'The customer owes nothing.'],
 
   // Import and reports
   list_too_large: [413, 'The file is over 10 MB.'],

@@ -1,7 +1,10 @@
 import type { SendStatus } from '@core/api/bills';
+import type { Unreachable } from '@core/api/messages';
 import { v7 as newId } from 'uuid';
 import type { Row } from '../../db/tables';
-import type { Tx } from '../../scope';
+import type { Tx, View } from '../../scope';
+
+export const SEND_JOB = 'send-messages';
 
 export type Recipient = Pick<Row<'customers'>, 'id' | 'whatsapp' | 'optedOutAt'>;
 
@@ -12,9 +15,15 @@ export interface Outgoing {
   paymentId?: string;
 }
 
+export function whyUnreachable({ utility }: View, to: Recipient): Unreachable | null {
+  if (to.whatsapp === '') return 'no_number';
+  if (to.optedOutAt !== null) return 'opted_out';
+  return utility.hasWhatsapp ? null : 'not_set_up';
+}
+
 /** The send status that a bill gets when it is handed to `enqueueMessages`. */
 export function sendStatusFor(tx: Tx, to: Recipient): Extract<SendStatus, 'queued' | 'not_sent'> {
-  return tx.utility.hasWhatsapp && to.whatsapp !== '' && to.optedOutAt === null ? 'queued' : 'not_sent';
+  return whyUnreachable(tx, to) ? 'not_sent' : 'queued';
 }
 
 /** Saves messages with the change that causes them. Those who cannot be reached now get none, now or later. */
@@ -31,4 +40,5 @@ export async function enqueueMessages(tx: Tx, messages: readonly Outgoing[]): Pr
       createdAt: tx.now,
     }));
   await tx.insertMany('messages', rows);
+  if (rows.length > 0) tx.wake(SEND_JOB);
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { serviceUrl } from '../service-url';
 
 const path = z.string().startsWith('/');
 const fields = z.record(z.string(), z.json()).default({});
@@ -6,7 +7,7 @@ const fields = z.record(z.string(), z.json()).default({});
 /** How one acquirer's SNAP differs from the standard, whose values are the defaults. */
 export const providerSchema = z.strictObject({
   name: z.string().min(1).max(60),
-  baseUrl: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+  baseUrl: serviceUrl,
   channelId: z.string().min(1).max(5).default('95221'),
   signature: z.enum(['symmetric', 'asymmetric']).default('symmetric'),
   signatureEncoding: z.enum(['base64', 'hex']).default('base64'),
@@ -23,5 +24,18 @@ export const providerSchema = z.strictObject({
   /** The key of `additionalInfo` that names the paying wallet. */
   walletField: z.string().default('issuerName'),
 });
+
+/** The operator's setting: a JSON list of providers. */
+export const providerList = z
+  .string()
+  .transform((json, context): unknown => {
+    try {
+      return JSON.parse(json);
+    } catch {
+      context.addIssue({ code: 'custom', message: 'Not valid JSON' });
+      return z.NEVER;
+    }
+  })
+  .pipe(z.array(providerSchema));
 
 export type Provider = z.infer<typeof providerSchema>;
