@@ -24,6 +24,8 @@ const Takings = z.object({ count: z.int(), amount: z.int() });
 export const Report = z.object({
   billed: z.int(),
   received: z.int(),
+  /** Cash that was reversed, which is already taken off `received`. */
+  reversals: z.int(),
   /** What adjustments added to balances; forgiveness is negative. Neither billed nor received. */
   adjustments: z.int(),
   /** Credit that was handed back. */

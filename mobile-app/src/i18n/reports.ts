@@ -7,6 +7,7 @@ export const reports = {
   later: ['Periode berikutnya', 'Later period'],
   billed: ['Ditagihkan', 'Billed'],
   received: ['Uang masuk', 'Cash in'],
+  lessReversals: ['Sudah dikurangi pembatalan {{reversals, rupiah}}', 'After {{reversals, rupiah}} reversed'],
   chart: { day: ['Per hari', 'By day'], month: ['Per bulan', 'By month'] },
   chartLabel: [
     'Grafik batang: ditagihkan {{billed, rupiah}}, uang masuk {{received, rupiah}}',

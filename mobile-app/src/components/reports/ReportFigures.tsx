@@ -22,7 +22,8 @@ export const AGES = ['oneMonth', 'twoMonths', 'threeOrMore'] as const;
 
 export function ReportFigures({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
-  const { billed, received, adjustments, refunds, series, byMethod, cashByStaff, arrears } = report;
+  const { billed, received, reversals, adjustments, refunds, series, byMethod, cashByStaff, arrears } =
+    report;
   return (
     <View className="gap-4">
       <View className="flex-row flex-wrap gap-3">
@@ -40,6 +41,7 @@ export function ReportFigures({ report }: { report: Report }): ReactElement {
           tone="teal"
           label={t('reports.received')}
           value={formatRupiah(received)}
+          note={reversals > 0 ? t('reports.lessReversals', { reversals }) : undefined}
         />
       </View>
       {series.length > 1 && <MoneyChart report={report} />}

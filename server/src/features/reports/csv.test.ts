@@ -1,16 +1,14 @@
-import { Readable } from 'node:stream';
-import { text } from 'node:stream/consumers';
+import { buffer, text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
-import { csvChunks, CsvDate, type CsvRow } from './csv';
+import { csvStream, CsvDate, type CsvRow } from './csv';
 
-const write = (language: 'id' | 'en', ...rows: CsvRow[]) =>
-  text(Readable.from(csvChunks(language, [rows, []]), { objectMode: false }));
+const write = (language: 'id' | 'en', ...rows: CsvRow[]) => text(csvStream(language, [rows, []]));
 
 test('separates columns the way a spreadsheet of that language expects', async () => {
-  const row = ['Contoh, A', 40000, -500, null, new CsvDate('2027-01-05 14:30')];
-  expect(await write('id', row)).toBe('"Contoh, A";40000;-500;;2027-01-05 14:30\r\n');
-  expect(await write('en', row, ['B'])).toBe('"Contoh, A",40000,-500,,2027-01-05 14:30\r\nB\r\n');
-  expect((await csvChunks('id', []).next()).value).toBe('\uFEFF');
+  const row = ['Contoh, A', 40000, -500, null, new CsvDate('2027-01-05')];
+  expect(await write('id', row)).toBe('"Contoh, A";40000;-500;;2027-01-05\r\n');
+  expect(await write('en', row, ['B'])).toBe('"Contoh, A",40000,-500,,2027-01-05\r\nB\r\n');
+  expect(String(await buffer(csvStream('id', [])))).toBe('\uFEFF');
 });
 
 test.each([

@@ -69,3 +69,8 @@ export function columnLetter(index: number): string {
 export function filledCells(row: Row): Cell[] {
   return row.cells.filter((cell) => cell !== undefined);
 }
+
+/** Enough of a cell's text to recognise it in a message. */
+export function brief(text: string): string {
+  return text.slice(0, 80);
+}

@@ -1,5 +1,5 @@
 import type { ListField, ListPlace, ListProblem, ListProblemCode } from '@core/customer-list';
-import type { Cell, Row } from '../file/sheet';
+import { brief, type Cell, type Row } from '../file/sheet';
 import type { Column } from './header';
 import { describe, type Layout } from './layout';
 import type { Table } from './tables';
@@ -24,7 +24,6 @@ export interface ListedCustomer {
 }
 
 const DITTO = /^(-? ?["“”〃,]{1,2} ?-?|s\.?d\.?a\.?|idem|ditto)$/i;
-const MAX_QUOTED_LENGTH = 60;
 
 /** Makes the reader of a table's customer rows, to be called on them from top to bottom. */
 export function customerReader(
@@ -47,7 +46,7 @@ export function customerReader(
       column: Column | undefined,
       other?: string,
     ): void => {
-      const value = column && row.cells[column.index]?.text.slice(0, MAX_QUOTED_LENGTH);
+      const value = column && brief(row.cells[column.index]?.text ?? '');
       report({ code, field, ...placeIn(column), value, other });
     };
     function read<T>(

@@ -1,7 +1,8 @@
 import { LIST_LIMITS, type ListColumn } from '@core/customer-list';
+import { foldText } from '@core/customer-text';
 import { readCsv } from '../file/read-csv';
 import { readWorkbook } from '../file/read-workbook';
-import { columnLetter, filledCells, type Row, type Sheet, UnusableFile } from '../file/sheet';
+import { brief, columnLetter, filledCells, type Row, type Sheet, UnusableFile } from '../file/sheet';
 import { inTurns } from '../in-turns';
 import { checkDebts, checkTotal } from './check-debts';
 import { Findings } from './findings';
@@ -116,7 +117,7 @@ async function readTable(table: ReadTable, list: CustomerList, seenHeadings: Set
 function refuseRepeatedNumbers({ customers, findings }: CustomerList): void {
   const firsts = new Map<string, ListedCustomer>();
   for (const customer of customers.filter(({ customerNo }) => customerNo !== '')) {
-    const key = customer.customerNo.toLowerCase();
+    const key = foldText(customer.customerNo);
     const first = firsts.get(key)?.placeOf('customerNo');
     if (!first) {
       firsts.set(key, customer);
@@ -136,7 +137,6 @@ function refuseRepeatedNumbers({ customers, findings }: CustomerList): void {
   }
 }
 
-const brief = (text: string): string => text.slice(0, 80);
 const summary = (row: Row): string =>
   brief(
     filledCells(row)
