@@ -2,7 +2,7 @@ import { afterCharge, afterCredit, type Account } from './ledger/account';
 import { billDrafter, type BillingTerms, type Billable } from './ledger/draft-bills';
 import type { Meter } from './meter/meter';
 import { isUnusuallyHigh, photoDoubts, type Evidence, type ReviewReason } from './meter/review';
-import { usageOf, type Sighting, type Usage } from './meter/usage';
+import { tentativeUsage, usageOf, type Sighting, type Usage } from './meter/usage';
 import { addMonths, later, periodOf, type Day, type Period } from './period';
 import { Refusal } from './refusal';
 import { priceLines, priceUsage, type PriceLine, type Prices } from './tariff';
@@ -29,6 +29,8 @@ export interface ReadCustomer extends Omit<Billable, 'account'> {
 
 export interface ReadingAttempt extends Sighting, Evidence {
   period: Period;
+  /** A value below the previous one goes to review instead of being refused. */
+  askManager?: boolean;
 }
 
 /** The meter that a reading for that month is measured against. */
@@ -70,6 +72,10 @@ export function judgeReading(
 ): { usage: Usage; reviewReasons: ReviewReason[] } {
   assertReadable(customer, terms, attempt.period);
   const meter = meterFor(customer.standing, attempt.period);
+  const tentative = tentativeUsage(meter, attempt);
+  if (attempt.askManager && !attempt.rollover && attempt.value < tentative.previousValue) {
+    return { usage: tentative, reviewReasons: ['below_previous'] };
+  }
   const usage = usageOf(meter, customer.meterDigits, attempt);
   const reviewReasons = photoDoubts(attempt);
   if (isUnusuallyHigh(meter, attempt.period, usage.usageM3)) reviewReasons.push('high_usage');

@@ -29,10 +29,7 @@ function isOfOldMeter(sighting: Sighting, swap: Replacement, oldValue: number): 
 }
 
 /** Which meter was seen, and the figure that its usage starts from. */
-export function startingPoint(
-  meter: Meter,
-  sighting: Sighting,
-): Omit<Usage, 'usageM3'> & { removal?: Replacement } {
+function startingPoint(meter: Meter, sighting: Sighting): Omit<Usage, 'usageM3'> & { removal?: Replacement } {
   const point = { meterId: meter.meterId, previousValue: meter.value, carriedM3: 0 };
   for (const swap of meter.replacements) {
     const isOld =
@@ -68,5 +65,16 @@ export function usageOf(meter: Meter, meterDigits: number, sighting: Sighting): 
   return {
     ...point,
     usageM3: point.carriedM3 + (hasWrapped ? 10 ** digits : 0) + value - point.previousValue,
+  };
+}
+
+/** The figures to show on a reading that waits for review, which may be below the previous one. */
+export function tentativeUsage(meter: Meter, sighting: Sighting): Usage {
+  const { meterId, previousValue, carriedM3 } = startingPoint(meter, sighting);
+  return {
+    meterId,
+    previousValue,
+    carriedM3,
+    usageM3: carriedM3 + Math.max(0, sighting.value - previousValue),
   };
 }

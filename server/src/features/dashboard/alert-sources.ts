@@ -1,0 +1,7 @@
+import { runErrors, unreadBills } from '../billing/alerts';
+import { credits } from '../payments/alerts';
+import { readingsToReview } from '../readings/alerts';
+import type { AlertSource } from './alert-source';
+
+/** Most pressing first. */
+export const ALERT_SOURCES: AlertSource[] = [runErrors, readingsToReview, credits, unreadBills];
