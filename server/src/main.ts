@@ -30,6 +30,7 @@ interface Command {
 // Each command loads its own code, so that asking for help does not load a server.
 const COMMANDS = new Map<string, Command>([
   ['start', { operands: 0, run: async () => (await import('./commands/start')).start() }],
+  ['demo', { operands: 0, run: async () => (await import('./commands/demo')).demo() }],
   ['--help', { operands: 0, run: () => console.log(HELP) }],
   ['--version', { operands: 0, run: () => console.log(version) }],
 ]);
