@@ -9,7 +9,7 @@ import { dashboard } from './dashboard';
 import { importing } from './importing';
 import { readings, readingsErrors } from './readings';
 import { reports, reportsErrors } from './reports';
-import { round } from './round';
+import { round, roundErrors } from './round';
 import { runs } from './runs';
 import { tariffs } from './tariffs';
 
@@ -38,5 +38,6 @@ export const catalogue = {
     ...customersErrors,
     ...readingsErrors,
     ...reportsErrors,
+    ...roundErrors,
   },
 };

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { RoundSync } from '@/components/round/RoundSync';
 import { STACK_OPTIONS } from '@/constants/stack-options';
 import { useIsWide } from '@/hooks/useNavigationSections';
 import { SessionContext } from '@/hooks/useSession';
@@ -18,6 +19,7 @@ export function AppLayout(): ReactElement | null {
   const isManager = me.user.role === 'manager';
   return (
     <SessionContext value={{ user: me.user, utility: me.utility, isManager }}>
+      <RoundSync />
       <View className="flex-1 flex-row bg-ground">
         {isWide && <Sidebar />}
         <View role="main" className="flex-1">

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { RootSiblingParent } from 'react-native-root-siblings';
 import { useStore } from 'zustand';
 
+import { AppUpdates } from '@/components/round/AppUpdates';
 import { Button, EmptyState } from '@/components/ui';
 import { STACK_OPTIONS } from '@/constants/stack-options';
 import { useStartUp } from '@/hooks/useStartUp';
@@ -42,6 +43,7 @@ export function RootLayout(): ReactElement {
       <RootSiblingParent>
         <StatusBar style="dark" />
         <Gate />
+        <AppUpdates />
       </RootSiblingParent>
     </QueryClientProvider>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePhotoSource } from '@/hooks/usePhotoSource';
+import type { FoundWindow } from '@/lib/zoom-focus';
 
 import { Icon } from './Icon';
 import { LazyZoomable } from './LazyZoomable';
@@ -15,6 +16,8 @@ type PhotoProps = {
   photoKey?: string | null;
   /** A photo on this device, shown in place of the server's. */
   uri?: string | null;
+  /** The digits' window is outlined, and the zoom opens on it. */
+  found?: FoundWindow | null;
   /** A small cropped square, with no zoom. */
   thumbnail?: boolean;
   /** The size, if not the usual one. */
@@ -22,7 +25,7 @@ type PhotoProps = {
 };
 
 /** A meter photo with pinch zoom. It is never cached on disk, so an erased photo does not stay on a phone. */
-export function Photo({ photoKey, uri, thumbnail = false, className }: PhotoProps): ReactElement {
+export function Photo({ photoKey, uri, found, thumbnail = false, className }: PhotoProps): ReactElement {
   const { t } = useTranslation();
   const stored = usePhotoSource(uri ? null : photoKey);
   const source = uri ? { uri } : stored.source;
@@ -55,7 +58,9 @@ export function Photo({ photoKey, uri, thumbnail = false, className }: PhotoProp
       {!missing && source && thumbnail && image}
       {!missing && source && !thumbnail && (
         <Suspense fallback={image}>
-          <LazyZoomable key={source.uri}>{image}</LazyZoomable>
+          <LazyZoomable key={`${source.uri} ${Boolean(found?.ocrWindow)}`} found={found}>
+            {image}
+          </LazyZoomable>
         </Suspense>
       )}
     </View>

@@ -5,15 +5,36 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Svg, { Polygon } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
+
+import { colors } from '@/constants/theme';
+import { type FoundWindow, zoomOnto } from '@/lib/zoom-focus';
 
 import { IconButton } from './Button';
 
-const MAX_SCALE = 6;
+const MAX_SCALE = 10;
 const STEP_SCALE = 2.5;
 
+/** Light on dark, so that it shows on any dial. */
+function Outline({ ocrWindow, width, height }: FoundWindow): ReactElement | null {
+  if (!ocrWindow) return null;
+  const points = ocrWindow.map(({ x, y }) => `${x * width},${y * height}`).join(' ');
+  const line = Math.max(width, height) / 400;
+  return (
+    <View aria-hidden testID="ocr-window" style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+        <Polygon points={points} fill="none" stroke={colors.teal} strokeWidth={line * 2} />
+        <Polygon points={points} fill="none" stroke={colors.white} strokeWidth={line} />
+      </Svg>
+    </View>
+  );
+}
+
+type ZoomableProps = { found?: FoundWindow | null; children: ReactNode };
+
 /** Fills its parent. Pinch, or press the button, to zoom; drag to look around. */
-export default function Zoomable({ children }: { children: ReactNode }): ReactElement {
+export default function Zoomable({ found, children }: ZoomableProps): ReactElement {
   const { t } = useTranslation();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [zoomed, setZoomed] = useState(false);
@@ -46,9 +67,23 @@ export default function Zoomable({ children }: { children: ReactNode }): ReactEl
     ],
   }));
 
+  const zoomIn = (view: typeof size): void => {
+    const focus = (found && zoomOnto(found, view, MAX_SCALE)) ?? { scale: STEP_SCALE, x: 0, y: 0 };
+    scale.set(withTiming(focus.scale));
+    x.set(focus.x);
+    y.set(focus.y);
+    setZoomed(true);
+  };
+
+  const lay = (view: typeof size): void => {
+    setSize(view);
+    if (found?.ocrWindow && view.width > 0 && view.width !== size.width) zoomIn(view);
+  };
+
   const toggle = (): void => {
-    scale.set(withTiming(zoomed ? 1 : STEP_SCALE));
-    setZoomed(!zoomed);
+    if (!zoomed) return zoomIn(size);
+    scale.set(withTiming(1));
+    setZoomed(false);
   };
 
   return (
@@ -57,9 +92,12 @@ export default function Zoomable({ children }: { children: ReactNode }): ReactEl
         <View
           collapsable={false}
           style={StyleSheet.absoluteFill}
-          onLayout={(event) => setSize(event.nativeEvent.layout)}
+          onLayout={(event) => lay(event.nativeEvent.layout)}
         >
-          <Animated.View style={[StyleSheet.absoluteFill, style]}>{children}</Animated.View>
+          <Animated.View style={[StyleSheet.absoluteFill, style]}>
+            {children}
+            {found && <Outline {...found} />}
+          </Animated.View>
         </View>
       </GestureDetector>
       <View className="absolute bottom-2 right-2">

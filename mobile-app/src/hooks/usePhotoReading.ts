@@ -1,0 +1,39 @@
+import { type Photo, uploadPhoto } from '@core/api/readings';
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { call } from '@/services/api';
+import type { MeterPhoto } from '@/services/round/photo-limits';
+
+const PATIENCE_MS = 5000;
+
+/** `unread`: no signal, or too slow. The queue uploads the photo later. */
+export type PhotoReading = { status: 'none' | 'reading' | 'unread' } | { status: 'read'; photo: Photo };
+
+/** Has the server read a photo, but waits only a few seconds for it. */
+export function usePhotoReading(
+  customerId: string,
+  photo: MeterPhoto | null,
+  onValue: (value: number) => void,
+): PhotoReading {
+  const [outcome, setOutcome] = useState<{ of: MeterPhoto; reading: PhotoReading } | null>(null);
+  const report = useEffectEvent(onValue);
+
+  useEffect(() => {
+    if (!photo) return;
+    const abort = new AbortController();
+    const input = { upload: { customerId }, file: photo.file, timeoutMs: PATIENCE_MS, signal: abort.signal };
+    const upload = onlineManager.isOnline()
+      ? call(uploadPhoto, input).catch(() => null)
+      : Promise.resolve(null);
+    void upload.then((read) => {
+      if (abort.signal.aborted) return;
+      setOutcome({ of: photo, reading: read ? { status: 'read', photo: read } : { status: 'unread' } });
+      if (read && read.ocrValue !== null) report(read.ocrValue);
+    });
+    return () => abort.abort();
+  }, [customerId, photo]);
+
+  if (!photo) return { status: 'none' };
+  return outcome?.of === photo ? outcome.reading : { status: 'reading' };
+}

@@ -1,0 +1,34 @@
+import { Refusal } from '@core/refusal';
+
+import { assertWithinLimits, type MeterPhoto, type Picture, smallEnough } from './photo-limits';
+
+async function decode({ file, uri }: Picture): Promise<ImageBitmap> {
+  if (file) return createImageBitmap(file);
+  const image = Object.assign(new Image(), { src: uri });
+  await image.decode();
+  return createImageBitmap(image);
+}
+
+/** Safari opens HEIC, and there it becomes a JPEG like any other picture. Other browsers refuse it by name. */
+function refusalOf({ file, width }: Picture): Refusal {
+  if (file && /\.hei[cf]$/i.test(file.name)) return new Refusal('heic_unsupported');
+  return new Refusal(width > 0 ? 'image_damaged' : 'not_an_image');
+}
+
+export async function shrinkPhoto(picture: Picture): Promise<MeterPhoto> {
+  if (picture.file) URL.revokeObjectURL(picture.uri);
+  assertWithinLimits(picture);
+  const bitmap = await decode(picture).catch(() => {
+    throw refusalOf(picture);
+  });
+  return smallEnough(bitmap, async (size, quality) => {
+    const canvas = Object.assign(document.createElement('canvas'), size);
+    const context = canvas.getContext('2d');
+    if (context) context.imageSmoothingQuality = 'high';
+    context?.drawImage(bitmap, 0, 0, size.width, size.height);
+    const file = await new Promise<Blob | null>((done) => canvas.toBlob(done, 'image/jpeg', quality));
+    if (!file) throw new Refusal('image_damaged');
+    const uri = URL.createObjectURL(file);
+    return { uri, file, bytes: file.size, release: () => URL.revokeObjectURL(uri) };
+  }).finally(() => bitmap.close());
+}
