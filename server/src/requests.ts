@@ -19,7 +19,7 @@ function fingerprintOf(kind: string, request: object): string {
  * the same id with anything else is `id_conflict`. If a later rule refuses, the claim is rolled back too.
  */
 export async function claimId(
-  tx: Tx,
+  tx: Pick<Tx, 'db'>,
   kind: string,
   request: { id: string },
   customerId?: string,

@@ -19,7 +19,7 @@ export async function openServer(settings: Settings): Promise<Server> {
     app,
     services,
     async listen() {
-      const address = await app.listen({ host: '127.0.0.1', port: settings.PORT });
+      const address = await app.listen({ host: settings.HOST, port: settings.PORT });
       services.jobs.start();
       return address;
     },

@@ -1,14 +1,8 @@
-import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { SettableClock, systemClock, type Clock } from './clock';
-import { checkStorage, SQLITE_FILE } from './db/check-storage';
-import { openDatabase, type Database } from './db/database';
-import { migrate } from './db/migrate';
-import { postgresDriver } from './db/postgres';
-import { sqliteDriver } from './db/sqlite';
+import { FakeMailer, type Mailer } from './gateways/mail/mailer';
+import { smtpMailer } from './gateways/mail/smtp';
 import { ScriptedReader } from './gateways/ocr/scripted-reader';
-import { PhotoStore } from './gateways/photos/photo-store';
 import { FakeQris } from './gateways/qris/fake';
 import type { QrisGateway } from './gateways/qris/gateway';
 import { SnapQris } from './gateways/qris/snap';
@@ -20,18 +14,17 @@ import { openLog } from './log';
 import type { MeterReader } from './ocr/meter-reader';
 import { createMeterReader } from './ocr/threaded-reader';
 import type { Settings } from './settings';
+import { openStorage, type Storage } from './storage';
 
 /** Everything outside the features' own code. */
-export interface Services {
+export interface Services extends Storage {
   settings: Settings;
   log: Logger;
-  database: Database;
   jobs: Jobs;
-  photos: PhotoStore;
-  /** Where uploads wait while they are checked. */
-  uploadFolder: string;
   clock: Clock;
   ocr: MeterReader;
+  /** Null with no mail server set. Sign-in codes are then printed in the terminal. */
+  mailer: Mailer | null;
   whatsapp: WhatsAppGateway;
   qris: QrisGateway;
   /** The fakes behind the gateways above. Null on a real server. */
@@ -41,6 +34,7 @@ export interface Services {
 export interface StandIns {
   clock: SettableClock;
   ocr: ScriptedReader;
+  mailer: FakeMailer;
   whatsapp: FakeWhatsApp;
   qris: FakeQris;
 }
@@ -50,6 +44,7 @@ type Gateways = Pick<Services, keyof StandIns>;
 function realGateways(settings: Settings): Gateways {
   return {
     clock: systemClock,
+    mailer: settings.SMTP_URL ? smtpMailer(settings.SMTP_URL, settings.MAIL_FROM) : null,
     whatsapp: new CloudApiWhatsApp({ baseUrl: settings.WHATSAPP_BASE_URL }),
     qris: new SnapQris(settings.QRIS_PROVIDERS, systemClock),
     ocr: createMeterReader(),
@@ -59,35 +54,23 @@ function realGateways(settings: Settings): Gateways {
 function fakeGateways(): StandIns {
   return {
     clock: new SettableClock(),
+    mailer: new FakeMailer(),
     whatsapp: new FakeWhatsApp(),
     qris: new FakeQris(),
     ocr: new ScriptedReader(createMeterReader()),
   };
 }
 
-/** The only place that chooses between the databases, and between real and fake gateways. */
+/** The only place that chooses between real and fake gateways. */
 export async function openServices(settings: Settings): Promise<Services> {
-  await checkStorage(settings);
-  const { DATA_DIR, DATABASE_URL } = settings;
-  const uploadFolder = join(DATA_DIR, 'uploads');
-  await mkdir(uploadFolder, { recursive: true, mode: 0o700 });
-
   const log = openLog(settings);
-  const database = openDatabase(
-    DATABASE_URL
-      ? postgresDriver(DATABASE_URL, (err) => log.error({ err }))
-      : sqliteDriver(join(DATA_DIR, SQLITE_FILE)),
-  );
-  await migrate(database);
-
+  const storage = await openStorage(settings, (err) => log.error({ err }));
   const standIns = settings.STAND_INS ? fakeGateways() : null;
   return {
     settings,
     log,
-    database,
+    ...storage,
     jobs: new Jobs(log),
-    photos: new PhotoStore(join(DATA_DIR, 'photos')),
-    uploadFolder,
     standIns,
     ...(standIns ?? realGateways(settings)),
   };
@@ -97,5 +80,5 @@ export async function openServices(settings: Settings): Promise<Services> {
 export async function closeServices(services: Services): Promise<void> {
   await services.jobs.stop();
   await services.ocr.close();
-  await services.database.unscoped.destroy();
+  await services.closeStorage();
 }

@@ -1,11 +1,41 @@
+import { email } from '@core/api/fields';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { providerList } from './gateways/qris/provider';
 import { serviceUrl } from './gateways/service-url';
+import { addressOrRange, checkNetwork } from './http/network';
 
 const flag = z.stringbool().default(false);
 
-const Settings = z.object({
+/** Values with commas between them. */
+function listOf(item: z.ZodType<string, string>): z.ZodType<string[], string | undefined> {
+  const split = (text: string): string[] => text.split(/[,\s]+/).filter(Boolean);
+  return z.string().default('').transform(split).pipe(z.array(item));
+}
+
+export const Settings = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  TLS_CERT: z.string().optional(),
+  TLS_KEY: z.string().optional(),
+  TRUST_PROXY: listOf(addressOrRange),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./ }).optional(),
+  MAIL_FROM: z.string().includes('@').optional(),
+  ALLOWED_MANAGERS: listOf(email),
+  ERASURE_LOG: z
+    .string()
+    .transform((path) => resolve(path))
+    .optional(),
+  ANDROID_PACKAGE: z.string().default('org.villagewater.billing'),
+  ANDROID_CERT_SHA256: listOf(
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be 32 hex pairs with colons'),
+  ),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[0-9A-Z]{10}\.[\w.-]+$/, 'must be TEAMID.bundle.id')
+    .optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   DATA_DIR: z
     .string()
@@ -27,7 +57,9 @@ export class OperatorError extends Error {}
 
 /** An empty variable counts as not set. */
 export function readSettings(env: Record<string, string | undefined>): Settings {
-  const result = Settings.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
+  const result = Settings.superRefine(checkNetwork).safeParse(
+    Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
+  );
   if (result.success) return result.data;
   throw new OperatorError(
     result.error.issues.map((issue) => `Setting ${issue.path.join('.')}: ${issue.message}`).join('\n'),

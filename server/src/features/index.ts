@@ -11,6 +11,7 @@ import { readings } from './readings/routes';
 import { billing } from './billing/routes';
 import { payments } from './payments/routes';
 import { dashboard } from './dashboard/routes';
+import { privacy } from './privacy/routes';
 import { system } from './system/routes';
 
 /** Jobs that are due together run in this order. */
@@ -28,4 +29,5 @@ export const FEATURES: Feature[] = [
   messages,
   customerImport,
   reports,
+  privacy,
 ];

@@ -1,6 +1,6 @@
 import { Refusal } from '@core/refusal';
 import multipart from '@fastify/multipart';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { FEATURES } from '../features';
 import type { Services } from '../services';
 import { guardRoutes } from './access';
@@ -8,14 +8,18 @@ import { Api } from './api';
 import { answerError } from './errors';
 import { MAX_JSON_BYTES, parseJsonBodies } from './json-body';
 import { useSchemas } from './openapi';
+import { certificateOf, protectTransport } from './transport';
 import { serveWebApp } from './web-app';
 
 export async function buildApp(services: Services): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = services.log;
+  const { settings } = services;
   const app = Fastify({
+    https: await certificateOf(settings),
+    trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     loggerInstance,
     // Fastify's own request log would hold search terms and residents' links.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
     frameworkErrors: answerError,
   });
@@ -24,6 +28,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     throw new Refusal('not_found');
   });
   parseJsonBodies(app);
+  await protectTransport(app, settings);
   guardRoutes(app, services);
   await app.register(multipart);
   await useSchemas(app);

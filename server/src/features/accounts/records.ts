@@ -1,8 +1,14 @@
-import type { User, Utility } from '@core/api/accounts';
+import type { Utility } from '@core/api/accounts';
+import type { StaffMember } from '@core/api/staff';
 import type { Row } from '../../db/tables';
 
-export function toUser(row: Row<'users'>): User {
-  return { ...row, email: row.email ?? '', active: row.active === 1 };
+export function toUser(row: Row<'users'>): StaffMember {
+  return {
+    ...row,
+    email: row.email ?? row.invitedEmail ?? '',
+    active: row.active === 1,
+    isInvited: row.invitedEmail !== null,
+  };
 }
 
 export function toUtility(row: Row<'utilities'>): Utility {

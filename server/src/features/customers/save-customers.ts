@@ -23,7 +23,7 @@ export function derivedColumns(
   };
 }
 
-function newPayToken(): string {
+export function newPayToken(): string {
   return randomBytes(16).toString('base64url');
 }
 
