@@ -17,6 +17,12 @@ declare module 'i18next' {
   }
 }
 
+/** Each is named in itself, so that it can be found from the other. */
+export const LANGUAGES = [
+  { value: 'id', label: 'Indonesia' },
+  { value: 'en', label: 'English' },
+] as const;
+
 const savedLanguage = stored<Language>('language');
 
 function languageOf(code: string | null | undefined): Language {

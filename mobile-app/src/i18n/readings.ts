@@ -1,6 +1,37 @@
 import type { ErrorWords, Words } from './words';
 
 export const readings = {
+  one: ['Catatan meter', 'Reading'],
+  span: ['{{from}} ke {{to}}', '{{from}} to {{to}}'],
+  carried: [
+    'Termasuk {{m3, whole}} m³ dari meter lama sebelum diganti.',
+    'Includes {{m3, whole}} m³ from the old meter before it was replaced.',
+  ],
+  rolledOver: ['Meter berputar kembali ke nol.', 'The meter rolled over to zero.'],
+  takenAt: ['Dicatat', 'Taken'],
+  takenBy: ['Oleh', 'By'],
+  reviewedBy: ['Diperiksa', 'Reviewed'],
+  source: ['Cara', 'How'],
+  sources: {
+    officer: ['Foto petugas', "Officer's photo"],
+    whatsapp: ['Foto lewat WhatsApp', 'Photo over WhatsApp'],
+    manual: ['Diketik', 'Typed'],
+  },
+  ocr: ['Terbaca dari foto', 'Read from the photo'],
+  ocrResult: ['{{value}} (yakin {{percent}}%)', '{{value}} ({{percent}}% sure)'],
+  recent: ['Pemakaian sebelumnya', 'Earlier usage'],
+  openBill: ['Lihat tagihan', 'See the bill'],
+  review: {
+    value: ['Angka di meter', 'Value on the meter'],
+    typeIt: ['Ketik angka hitam yang terlihat di meter.', 'Type the black digits that the meter shows.'],
+    confirm: ['Konfirmasi dan tagih', 'Confirm and bill'],
+    reject: ['Tolak catatan', 'Reject the reading'],
+    rejectMessage: [
+      'Catatan ini tidak akan ditagih dan sisa tagihan tidak berubah. Meter perlu dicatat ulang.',
+      'It will not be billed, and what is owed does not change. The meter needs to be read again.',
+    ],
+    forManager: ['Menunggu pemeriksaan pengelola.', 'Waiting for a manager to review it.'],
+  },
   previous: ['Meter awal', 'Previous'],
   current: ['Meter akhir', 'Current'],
   usage: ['Pemakaian', 'Usage'],

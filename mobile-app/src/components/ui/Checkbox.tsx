@@ -7,12 +7,13 @@ import type { FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function Checkbox({ label, hint, value, onChange }: FieldProps<boolean>): ReactElement {
+export function Checkbox({ label, hint, value, onChange, disabled }: FieldProps<boolean>): ReactElement {
   const checked = value === true;
   return (
     <Pressable
       role="checkbox"
       aria-checked={checked}
+      disabled={disabled}
       onPress={() => onChange(!checked)}
       className="min-h-touch flex-row gap-3 py-3 active:opacity-75"
     >

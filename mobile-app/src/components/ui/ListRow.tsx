@@ -14,6 +14,8 @@ type ListRowProps = {
   /** Shown under the subtitle, side by side: badges, mostly. */
   children?: ReactNode;
   onPress?: () => void;
+  /** Lines `trailing` up with that of neighbouring rows that can be pressed. */
+  keepsChevronSpace?: boolean;
   testID?: string;
 };
 
@@ -35,7 +37,9 @@ export function ListRow(props: ListRowProps): ReactElement {
         )}
       </View>
       {trailing ? <View className="items-end gap-1">{trailing}</View> : null}
-      {onPress && <Icon as={ChevronRight} color="hint" size={18} />}
+      {(onPress || props.keepsChevronSpace) && (
+        <View className="-mx-1.5 w-5">{onPress && <Icon as={ChevronRight} color="hint" />}</View>
+      )}
     </>
   );
   return onPress ? (

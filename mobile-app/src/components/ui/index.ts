@@ -24,3 +24,4 @@ export { EmptyState, ErrorState, Skeleton } from './States';
 export { Text, type TextTone } from './Text';
 export { TextField } from './TextField';
 export type { StatusTone } from './tones';
+export { Timeline } from './Timeline';

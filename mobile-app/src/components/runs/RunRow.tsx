@@ -1,0 +1,32 @@
+import type { BillingRun } from '@core/api/runs';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, ListRow } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { joinFacts } from '@/lib/join-facts';
+
+import { RunBadge, RunProgress } from './RunStatus';
+
+export function RunRow({ run }: { run: BillingRun }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isAhead = run.status === 'scheduled' && !run.isMissed;
+  return (
+    <ListRow
+      title={format.period(run.period)}
+      subtitle={joinFacts(
+        t('runs.bills', { count: run.billCount }),
+        isAhead && t('runs.startsAt', { when: format.instant(run.dueAt) }),
+      )}
+      trailing={<RunBadge run={run} />}
+      onPress={() => router.push(`/runs/${run.period}`)}
+    >
+      {run.failedSends > 0 && (
+        <Badge tone="danger" label={t('runs.failedSends', { count: run.failedSends })} />
+      )}
+      {run.status === 'running' && <RunProgress run={run} />}
+    </ListRow>
+  );
+}
