@@ -1,6 +1,10 @@
 import type { Feature } from '../http/api';
 import { accounts } from './accounts/routes';
 import { round } from './round/routes';
+import { channels } from './channels/routes';
+import { inbox } from './inbox/routes';
+import { qris } from './qris/routes';
+import { residentPage } from './resident-page/routes';
 import { messages } from './messages/routes';
 import { customerImport } from './import/routes';
 import { reports } from './reports/routes';
@@ -22,11 +26,15 @@ export const FEATURES: Feature[] = [
   customers,
   media,
   readings,
+  inbox,
+  qris,
   billing,
   payments,
   dashboard,
   round,
   messages,
+  channels,
+  residentPage,
   customerImport,
   reports,
   privacy,

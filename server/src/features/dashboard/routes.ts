@@ -5,6 +5,7 @@ import type { Feature } from '../../http/api';
 import { slicePage } from '../../http/paging';
 import { countOf } from '../../db/count';
 import { withLabels } from '../customers/records';
+import { countWaiting } from '../inbox/records';
 import { isManager } from '../ledger/staff';
 import { owingAccounts, totalsBetween } from '../ledger/totals';
 import { ALERT_SOURCES } from './alert-sources';
@@ -20,7 +21,7 @@ export const dashboard: Feature = (api) => {
       billedTotal: billed,
       paidTotal: received,
       arrearsTotal: sum(await owingAccounts(scope), ({ debts }) => arrearsOf(debts, thisMonth).total),
-      unreadInbox: 0,
+      unreadInbox: await countWaiting(scope),
     };
   });
 

@@ -13,7 +13,8 @@ const REPLIES = {
   not_fetched: 'Maaf, foto Anda gagal kami terima. Mohon kirim sekali lagi.',
   ask_customer_no:
     'Terima kasih, foto sudah kami terima. Mohon balas dengan nomor pelanggan untuk meter ini. Nomornya ada pada tagihan atau struk Anda.',
-  customer_no_noted: 'Terima kasih. Pengelola akan mencocokkan foto Anda dengan nomor pelanggan itu.',
+  customer_no_noted:
+    'Terima kasih. Pengelola akan mencocokkan foto Anda dengan data pelanggan, lalu tagihannya dibuat.',
   unreadable:
     'Maaf, angka meter pada foto itu belum terbaca. Mohon bersihkan kaca meter, lalu foto lagi dari dekat di tempat terang.',
   in_review:
@@ -29,7 +30,7 @@ const REPLIES = {
   erasure_requested:
     'Permintaan hapus data sudah kami terima dan akan ditangani pengelola. Kami kabari sebelum nomor ini dihapus. Catatan jumlah pembayaran tetap disimpan tanpa nama.',
   erased_stranger:
-    'Nomor ini tidak terdaftar sebagai pelanggan. Foto dan pesan dari nomor ini yang belum menjadi catatan meter sudah kami hapus. Untuk menghapus data pelanggan, silakan hubungi pengelola.',
+    'Nomor ini tidak terdaftar sebagai pelanggan. Foto dan pesan dari nomor ini yang belum menjadi catatan meter sudah kami hapus, dan nomornya ikut terhapus dalam 8 hari. Untuk menghapus data pelanggan, silakan hubungi pengelola.',
 } as const;
 
 /** `rejected` may come days after the photo, so it has a template. */

@@ -1,3 +1,5 @@
+import type { Provider } from './provider';
+
 /** One utility's own merchant agreement with an acquirer. */
 export interface MerchantAccount {
   /** The name of one of the providers that the server's operator listed. */
@@ -58,7 +60,7 @@ export interface VerifiedNotice {
 
 export interface QrisGateway {
   /** The providers that a manager can choose from, with the path that each one's notices end in. */
-  readonly providers: readonly { name: string; notifyPath: string }[];
+  readonly providers: readonly Pick<Provider, 'name' | 'notifyPath' | 'signature'>[];
   generate(account: MerchantAccount, order: QrOrder, expiresAt: Date): Promise<GeneratedQr>;
   query(account: MerchantAccount, order: IssuedOrder): Promise<QrReport>;
   /** False if the provider has no such call or refuses, as it does once the QR is paid. */
