@@ -140,7 +140,8 @@ const notices = {
     'Tidak ada kolom nomor pelanggan, jadi nomor urut ini yang dipakai.',
     'There is no customer number column, so this running number is used.',
   ],
-  charge_ignored: [
+  charge_noHeading: ['(tanpa judul)', '(no heading)'],
+  ignored: [
     'Kolom ini tidak dihitung sebagai tunggakan. Kalau masih terutang, jumlahkan ke kolom Tunggakan.',
     'This column is not counted as debt. If it is still owed, add it into the Arrears column.',
   ],

@@ -73,7 +73,7 @@ function ColumnList({ columns }: { columns: ListColumn[] }): ReactElement {
           <ListRow
             key={at}
             testID="import-column"
-            title={`${letter} · ${heading}`}
+            title={`${letter} · ${heading || t('importing.noHeading')}`}
             subtitle={example && t('importing.example', { example })}
             trailing={
               <Badge

@@ -29,14 +29,14 @@ export function ReportFigures({ report }: { report: Report }): ReactElement {
       <View className="flex-row flex-wrap gap-3">
         <StatCard
           compact
-          className="grow basis-36"
+          className="min-w-[45%] grow"
           testID="billed"
           label={t('reports.billed')}
           value={formatRupiah(billed)}
         />
         <StatCard
           compact
-          className="grow basis-36"
+          className="min-w-[45%] grow"
           testID="received"
           tone="teal"
           label={t('reports.received')}

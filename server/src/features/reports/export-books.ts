@@ -95,7 +95,17 @@ const READINGS: BookTable = {
   async rows({ view, say, who, staff }, { customerIds }) {
     const readings = await view.db
       .selectFrom('readings')
-      .selectAll()
+      .select([
+        'takenAt',
+        'period',
+        'customerId',
+        'previousValue',
+        'value',
+        'usageM3',
+        'state',
+        'takenBy',
+        'note',
+      ])
       .where('customerId', 'in', customerIds)
       .orderBy('customerId')
       .orderBy('period')

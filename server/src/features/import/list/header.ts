@@ -1,5 +1,6 @@
+import { sum } from '@core/money';
 import { filledCells, type Row } from '../file/sheet';
-import { DOUBTFUL, type Meaning, meaningOf } from './headings';
+import { COUNTER, DOUBTFUL, type Meaning, meaningOf } from './headings';
 
 export interface Column {
   index: number;
@@ -12,14 +13,23 @@ export interface Header {
   /** The row that holds the name's heading. */
   row: Row;
   nameHeading?: string;
-  /** Whether the next row is the header's second line. */
-  takesNext: boolean;
-  /** How many columns were understood. */
+  /** How many of the rows after `row` are part of the header. */
+  linesBelow: number;
+  /** Grows with each column that was understood. */
   score: number;
 }
 
+/** How far a header may reach above and below the line with the name's heading. */
+const MAX_REACH = 2;
+
 const isUnderstood = (meaning: Meaning | undefined): boolean =>
   meaning !== undefined && (meaning.rank > DOUBTFUL || meaning.kind === 'charge');
+
+/** A bare "Nomor" counts half, since the line above may say whose number it is. */
+function score(columns: Column[]): number {
+  const understood = columns.map(({ meaning }) => meaning).filter(isUnderstood);
+  return sum(understood, (meaning) => (meaning?.kind === 'customerNo' && meaning.rank === COUNTER ? 0.5 : 1));
+}
 
 /**
  * Reads `rows[at]` as a table's header, if it is one. Books often put a wide heading over narrow
@@ -29,59 +39,66 @@ export function headerAt(rows: Row[], at: number): Header | undefined {
   const row = rows[at];
   const name = row?.cells.findIndex((cell) => cell && meaningOf(cell.text)?.kind === 'name') ?? -1;
   if (!row || name < 0) return undefined;
+  const nameHeading = row.cells[name]?.text;
 
-  const [above, below] = [rows[at - 1], rows[at + 1]];
-  let best = join(undefined, row);
-  let takesNext = false;
-  if (above?.number === row.number - 1 && !above.cells[name]) {
-    const joined = join(above, row);
-    if (score(joined) > score(best)) best = joined;
+  let columns = join([row]);
+  let last = at;
+  for (
+    let below = at + 1;
+    below <= at + MAX_REACH && isLowerLine(rows[below], name, nameHeading);
+    below += 1
+  ) {
+    const joined = join(rows.slice(at, below + 1));
+    if (score(joined) >= score(columns)) [columns, last] = [joined, below];
   }
-  if (below && isSecondLine(below, row, name)) {
-    const joined = join(row, below);
-    takesNext = score(joined) >= score(best);
-    if (takesNext) best = joined;
+  for (let above = at - 1; above >= at - MAX_REACH; above -= 1) {
+    if (rows[above]?.number !== row.number - (at - above) || rows[above]?.cells[name]) break;
+    const joined = join(rows.slice(above, last + 1));
+    if (score(joined) > score(columns)) columns = joined;
   }
   const kinds = new Set(
-    best.filter(({ meaning }) => isUnderstood(meaning)).map(({ meaning }) => meaning?.kind),
+    columns.filter(({ meaning }) => isUnderstood(meaning)).map(({ meaning }) => meaning?.kind),
   );
   return kinds.size >= 2
-    ? { columns: best, row, nameHeading: row.cells[name]?.text, takesNext, score: score(best) }
+    ? { columns, row, nameHeading, linesBelow: last - at, score: score(columns) }
     : undefined;
 }
 
-function isSecondLine(row: Row, first: Row, name: number): boolean {
+function isLowerLine(row: Row | undefined, name: number, nameHeading = ''): boolean {
+  if (!row) return false;
   const under = row.cells[name]?.text;
   const cells = filledCells(row);
   return (
-    row.number === first.number + 1 &&
     cells.length >= 2 &&
-    (under === undefined || meaningOf(`${first.cells[name]?.text} ${under}`)?.kind === 'name') &&
-    cells.every((cell) => cell.isDate === true || /\p{L}/u.test(cell.text))
+    (under === undefined || meaningOf(`${nameHeading} ${under}`)?.kind === 'name') &&
+    cells.every(({ text, isDate }) => isDate === true || /\p{L}|^20\d\d$/u.test(text))
   );
 }
 
-function score(columns: Column[]): number {
-  return columns.filter(({ meaning }) => isUnderstood(meaning)).length;
-}
-
-/** A wide heading is stored in its leftmost cell, and reaches as far as narrow ones stand under it. */
-function join(upper: Row | undefined, lower: Row): Column[] {
+/** A wide heading is stored in its leftmost cell, and reaches as far as narrower ones stand under it. */
+function join(lines: Row[]): Column[] {
   const columns: Column[] = [];
-  let wide: string | undefined;
-  for (let index = 0; index < Math.max(upper?.cells.length ?? 0, lower.cells.length); index += 1) {
-    const own = upper?.cells[index]?.text;
-    const narrow = lower.cells[index]?.text;
-    wide = narrow === undefined ? undefined : (own ?? wide);
-    const whole = [own ?? wide, narrow].filter(Boolean).join(' ');
-    if (whole === '') continue;
-    const together = meaningOf(whole);
-    const alone = wide && narrow && !isUnderstood(together) ? meaningOf(narrow) : undefined;
-    columns.push(
-      alone && narrow
-        ? { index, heading: narrow, meaning: alone }
-        : { index, heading: whole, meaning: together },
-    );
+  let left: (string | undefined)[] = [];
+  for (let index = 0; index < Math.max(...lines.map(({ cells }) => cells.length)); index += 1) {
+    const own = lines.map(({ cells }) => cells[index]?.text);
+    const top = own.findIndex(Boolean);
+    left = own.map((text, line) => (line < top ? left[line] : text));
+    if (top >= 0)
+      columns.push(
+        columnOf(
+          index,
+          left.filter((text) => text !== undefined),
+        ),
+      );
   }
   return columns;
+}
+
+/** The upper words may be only a title, so they are dropped until the rest is understood. */
+function columnOf(index: number, words: string[]): Column {
+  const readings = words.map((_, from) => {
+    const heading = words.slice(from).join(' ');
+    return { index, heading, meaning: meaningOf(heading) };
+  });
+  return readings.find(({ meaning }) => isUnderstood(meaning)) ?? readings[0] ?? { index, heading: '' };
 }

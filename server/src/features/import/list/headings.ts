@@ -89,7 +89,7 @@ const RULES: [pattern: string, kind: Kind, rank: number, prefix?: string][] = [
   ],
   ['rtrw', 'address', 1, 'RT/RW'],
   ['blok', 'address', 1, 'Blok'],
-  [`${NO}rumah`, 'address', 1, 'No.'],
+  ['(no|nomor|nomer)rumah', 'address', 1, 'No.'],
   [`(?=.*(wa|whats))${NO}?(${PHONE}${NO}?)+(${CUSTOMER}|aktif)?`, 'whatsapp', 2],
   [`(${NO}|${CUSTOMER})?(${PHONE}${NO}?)+(${CUSTOMER}|aktif|person)?`, 'whatsapp', 1],
   [`(${NO}|seri|serial)+${METER}|${METER}(${NO}|seri|serial)+`, 'meterNo', 2],
@@ -120,6 +120,9 @@ const RULES: [pattern: string, kind: Kind, rank: number, prefix?: string][] = [
     'openingBalance',
     2,
   ],
+  ['(alamat|address)(?!email).*', 'address', 1],
+  [`${NO}(hp|wa|whatsapp|telp|telepon).*`, 'whatsapp', 1],
+  ['(golongan|kategori|(jenis|kelas|kode)tarif)(?!darah).*', 'tariff', 1],
   [`.*${DEBT}.*|saldo|sisa`, 'openingBalance', DOUBTFUL],
   [
     `${SUM}?(tagihan|denda|bill|penalty|harus(di)?bayar|deposit|titipan|lebihbayar).*|${SUM}(bayar)?`,

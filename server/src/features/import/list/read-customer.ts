@@ -33,6 +33,7 @@ export function customerReader(
 ): (row: Row) => ListedCustomer {
   const { single, address, readings } = layout;
   const carryDown = carrier(table);
+  const hasExtraCells = overflowTest(table);
 
   return (row) => {
     const placeIn = (column: Column | undefined): ListPlace => ({
@@ -68,12 +69,7 @@ export function customerReader(
       return text ?? '';
     };
 
-    // An unquoted 40,000 in a comma-separated line pushes every later value into the wrong column.
-    const headerWidth = Math.max(
-      table.header.row.width ?? Infinity,
-      (table.header.columns.at(-1)?.index ?? 0) + 1,
-    );
-    if (row.cells.slice(headerWidth).some(Boolean)) report({ code: 'extra_cells', ...placeIn(undefined) });
+    if (hasExtraCells(row)) report({ code: 'extra_cells', ...placeIn(undefined) });
 
     let initialReading: number | undefined;
     let readingColumn = readings.at(-1);
@@ -104,6 +100,21 @@ export function customerReader(
         ),
     };
   };
+}
+
+/** An unquoted 40,000 in a comma-separated line pushes every later value into the wrong column. */
+function overflowTest({ header, rows }: Table): (row: Row) => boolean {
+  const width = Math.max(header.row.width ?? Infinity, (header.columns.at(-1)?.index ?? 0) + 1);
+  // Where every line ends with a separator, one more empty field means nothing.
+  const isEven = rows.some((row) => row.width === width);
+  return ({ cells, width: own = 0 }) =>
+    own > width &&
+    (cells.slice(width).some(Boolean) ||
+      (isEven && cells.some((cell, at) => isSplitNumber(cell, cells[at + 1]))));
+}
+
+function isSplitNumber(first: Cell | undefined, second: Cell | undefined): boolean {
+  return /^(rp\.? ?)?[\d.]+$/i.test(first?.text ?? '') && /^(\d{2,3}(\.00)?|-)$/.test(second?.text ?? '');
 }
 
 function withPrefix({ meaning }: Column, text: string): string {

@@ -146,6 +146,36 @@ describe('what treasurers save', () => {
     ]);
   });
 
+  test.each([
+    ['No;Nama;Meter;;;Tunggakan', ';;Nomor;Stand;;', ';;;Awal;Akhir;'],
+    [';;Meter;;;', 'No;Nama;Nomor;Stand;;Tunggakan', ';;;Awal;Akhir;'],
+    ['No;Nama;No Meter;Stand;;Tunggakan', '', ';;;Awal;Akhir;2026'],
+  ])('finds the end reading in a header of three lines: %s', async (...header) => {
+    expect(await customers(...header, '1;Contoh;M1;10;20;5000')).toMatchObject([
+      { meterNo: 'M1', initialReading: 20, openingBalance: 5000 },
+    ]);
+  });
+
+  test.each([
+    ['subtotals with no label', 'RT 01|1;Ani;10;5000|;;;5000|RT 02|2;Budi;10;6000|;;;6000|;;;11000'],
+    ['numbered sections', 'I;KRAJAN|1;Ani;10;0|II;SUMBERSARI|2;Budi;0;0'],
+    ['numbered notes', '1;Ani;10;0|2;Budi;;||Catatan:|1.;Data per Desember|2.;Harap dicek'],
+    ['a count and a date', '1;Ani;10;0|2;Budi;5;0|Jumlah;2 pelanggan;15;0||Tanggal 5 Januari;Bendahara'],
+    ['codes with no digit', 'AA;Ani;0;0||AB;Budi'],
+  ])('finds just the customers among %s', async (_, lines) => {
+    const rows = await customers('Kode;Nama;Stand;Hutang', ...lines.split('|'));
+    expect(rows.map(({ name }) => name)).toEqual(['Ani', 'Budi']);
+  });
+
+  test('lists a column that has no heading as ignored', async () => {
+    expect((await read('Kode;Nama;;Hutang', 'A1;Contoh;120;0')).columns[2]).toEqual({
+      letter: 'C',
+      heading: '',
+      field: null,
+      example: '120',
+    });
+  });
+
   test('follows a header that comes again in another order', async () => {
     const rows = await customers(
       'Kode;Nama;Stand;Hutang',
@@ -239,6 +269,7 @@ describe('what cannot be right', () => {
     ['unclear_column', Buffer.from('Kode;Nama;Stand Awal;Stand Hasil Cek\nA1;Contoh;5;9')],
     ['debt_negative', Buffer.from('Kode;Nama;Hutang\nA1;Contoh;-5000\nA2;Contoh;-7000\nA3;Contoh;-9000')],
     ['debt_negative', Buffer.from('Kode;Nama;Hutang\nA1;Contoh;-5000\nA2;Contoh;7000\n;Jumlah;12000')],
+    ['extra_cells', Buffer.from('Kode,Nama,Stand,Ket\nA1,Contoh,1,250,\nA2,Contoh,87,')],
     ['end_below_start', Buffer.from('Kode;Nama;Awal;Akhir\nA1;Contoh;120;0')],
     ['unknown_status', Buffer.from('Kode;Nama;Status\nA1;Contoh;Aktif\nA2;Contoh;Pindah')],
   ])('refuses a file with %s', async (code, bytes) => {

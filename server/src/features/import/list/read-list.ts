@@ -6,6 +6,7 @@ import { brief, columnLetter, filledCells, type Row, type Sheet, UnusableFile } 
 import { inTurns } from '../in-turns';
 import { checkDebts, checkTotal } from './check-debts';
 import { Findings } from './findings';
+import type { Column } from './header';
 import { COUNTER } from './headings';
 import { chooseLayout, describe, fieldsByColumn, type Layout } from './layout';
 import { customerReader, type ListedCustomer } from './read-customer';
@@ -86,9 +87,9 @@ async function readTable(table: ReadTable, list: CustomerList, seenHeadings: Set
   const { findings } = list;
   const sheet = table.sheet.name;
   const fields = fieldsByColumn(layout);
-  for (const column of header.columns) {
+  for (const column of withUnheaded(table)) {
     const field = fields.get(column) ?? null;
-    const key = `${field}:${column.heading}`;
+    const key = `${field}:${column.heading || column.index}`;
     if (seenHeadings.has(key)) continue;
     seenHeadings.add(key);
     const example = customers.find(({ cells }) => cells[column.index])?.cells[column.index]?.text ?? '';
@@ -112,6 +113,15 @@ async function readTable(table: ReadTable, list: CustomerList, seenHeadings: Set
   for (const row of skipped)
     findings.notice({ code: 'row_skipped', sheet, row: row.number, value: summary(row) });
   if (statedDebt !== undefined) checkTotal(read, statedDebt, findings);
+}
+
+/** A column that has values and no heading is ignored too, and the preview should say so. */
+function withUnheaded({ header: { columns }, customers }: ReadTable): Column[] {
+  const indexes = new Set(columns.map(({ index }) => index));
+  for (const { cells } of customers) cells.forEach((cell, index) => cell && indexes.add(index));
+  return [...indexes]
+    .sort((a, b) => a - b)
+    .map((index) => columns.find((column) => column.index === index) ?? { index, heading: '' });
 }
 
 function refuseRepeatedNumbers({ customers, findings }: CustomerList): void {

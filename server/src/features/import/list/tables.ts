@@ -30,7 +30,7 @@ export function findTables(sheet: Sheet): Table[] {
     const header = !table || mayRepeat(table.header, row) ? headerAt(sheet.rows, at) : undefined;
     if (header) {
       tables.push({ sheet, header, rows: [] });
-      if (header.takesNext) at += 1;
+      at += header.linesBelow;
     } else if (table && (table.rows.length > 0 || !numbersTheColumns(row))) {
       table.rows.push(row);
     }
