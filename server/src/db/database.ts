@@ -16,7 +16,7 @@ export interface Driver {
   name: 'sqlite' | 'postgres';
   dialect: Dialect;
   adaptSchema(script: string): string;
-  /** Tells the planner that a filter, the one on the utility, drops few rows. */
+  /** Tells the planner that a filter, the one on the utility, leaves many rows. */
   unselective(condition: OperationNode): OperationNode;
   /** The quickest way to insert many rows. */
   insertBatch(batch: Batch): CompiledQuery;

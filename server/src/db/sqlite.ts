@@ -1,9 +1,11 @@
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, FunctionNode, SqliteAdapter, SqliteDialect } from 'kysely';
+import { CompiledQuery, FunctionNode, SqliteAdapter, SqliteDialect, ValueNode } from 'kysely';
 import type { DialectAdapter, SqliteDatabase, SqliteStatement } from 'kysely';
 import { quoted, type Batch, type Driver } from './database';
 
 const KEPT_STATEMENTS = 300;
+/** Large enough that a customer's index beats a utility's, small enough that a utility's beats a full scan. */
+const SHARE_OF_ROWS = 0.01;
 
 /** As a query's only parameter, makes its statement run once for each row. */
 class EachRow {
@@ -68,7 +70,8 @@ export function sqliteDriver(file: string): Driver {
     name: 'sqlite',
     dialect: new Dialect({ database: withKeptStatements(sqlite) }),
     adaptSchema: (script) => script,
-    unselective: (condition) => FunctionNode.create('likely', [condition]),
+    unselective: (condition) =>
+      FunctionNode.create('likelihood', [condition, ValueNode.createImmediate(SHARE_OF_ROWS)]),
     insertBatch(batch) {
       const { table, columns, conflict } = batch;
       const values = `?${', ?'.repeat(columns.length)}`;
