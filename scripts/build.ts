@@ -5,6 +5,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { basename, join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { licenseTexts } from './licenses';
 import { npm, ROOT } from './tools';
 
 interface Part {
@@ -57,6 +58,7 @@ async function buildServer(): Promise<void> {
 
 async function buildWeb(): Promise<void> {
   if (!npm(['run', 'build:web', '--workspace=mobile-app', '--global=false'])) process.exit(1);
+  await writeFile(join(ROOT, 'dist/licenses.txt'), licenseTexts());
   const files = filesUnder(join(ROOT, 'dist/web')).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(
     files.map(async (file) => {

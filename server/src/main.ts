@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { parseArgs, type ParseArgsConfig } from 'node:util';
 import { version } from '../../package.json';
 import { OperatorError } from './settings';
 
@@ -11,6 +12,9 @@ Commands:
   demo             Try it out on a sample village, which is thrown away afterwards
   backup FOLDER    Copy the database and photos into a new folder, even while serving
   restore FOLDER   Put a backup in place, and repeat the erasures made since
+    --overwrite              Replace the data that is there
+    --without-erasure-log    Go on although the list of erasures is lost
+    --manager EMAIL          Who takes over a utility whose managers have all been erased
   --help           Show this page
   --version        Show the version
 
@@ -22,30 +26,41 @@ Settings are environment variables. The main ones:
 
 docs/settings.md in the package lists them all.`;
 
-interface Command {
-  operands: number;
-  run(...operands: string[]): Promise<void> | void;
-}
+const OPTIONS = {
+  help: { type: 'boolean', short: 'h' },
+  version: { type: 'boolean' },
+  overwrite: { type: 'boolean' },
+  'without-erasure-log': { type: 'boolean' },
+  manager: { type: 'string' },
+} satisfies ParseArgsConfig['options'];
+
+const misuse = (): OperatorError =>
+  new OperatorError(`"${process.argv.slice(2).join(' ')}" is not understood.\n\n${HELP}`);
 
 // Each command loads its own code, so that asking for help does not load a server.
-const COMMANDS = new Map<string, Command>([
-  ['start', { operands: 0, run: async () => (await import('./commands/start')).start() }],
-  ['demo', { operands: 0, run: async () => (await import('./commands/demo')).demo() }],
-  ['--help', { operands: 0, run: () => console.log(HELP) }],
-  ['--version', { operands: 0, run: () => console.log(version) }],
-]);
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
+  if (values.help) return console.log(HELP);
+  if (values.version) return console.log(version);
 
-async function main(args: string[]): Promise<void> {
-  const isHelp = args.some((arg) => arg === '--help' || arg === '-h');
-  const [name = 'start', ...operands] = isHelp ? ['--help'] : args;
-  const command = COMMANDS.get(name);
-  if (operands.length !== command?.operands || operands.some((operand) => operand.startsWith('-'))) {
-    throw new OperatorError(`"${args.join(' ')}" is not a whole command.\n\n${HELP}`);
+  const [command = 'start', folder, extra] = positionals;
+  if (extra !== undefined || (command !== 'restore' && Object.keys(values).length > 0)) throw misuse();
+  if (command === 'start' && folder === undefined) return (await import('./commands/start')).start();
+  if (command === 'demo' && folder === undefined) return (await import('./commands/demo')).demo();
+  if (command === 'backup' && folder) return (await import('./commands/backups')).backUpTo(folder);
+  if (command === 'restore' && folder) {
+    const { overwrite, manager, 'without-erasure-log': withoutErasureLog } = values;
+    return (await import('./commands/backups')).restoreFrom(folder, {
+      overwrite,
+      manager,
+      withoutErasureLog,
+    });
   }
-  await command.run(...operands);
+  throw misuse();
 }
 
-await main(process.argv.slice(2)).catch((error: unknown) => {
+await main().catch((cause: unknown) => {
+  const error = (cause as NodeJS.ErrnoException).code?.startsWith('ERR_PARSE_ARGS') ? misuse() : cause;
   console.error(error instanceof OperatorError ? error.message : error);
   process.exit(1);
 });

@@ -24,7 +24,9 @@ export async function openServer(settings: Settings): Promise<Server> {
       return address;
     },
     async close() {
-      await app.close();
+      // A connection that was busy would otherwise be kept alive, and waited for, long after its answer.
+      const hangingUp = setInterval(() => app.server.closeIdleConnections(), 50);
+      await app.close().finally(() => clearInterval(hangingUp));
       await closeServices(services);
     },
   };

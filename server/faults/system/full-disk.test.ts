@@ -14,7 +14,7 @@ const DISK_BYTES = 32 * 2 ** 20;
 /** The server with a small disk of its own for a data folder, mounted where only that process sees it. */
 async function villageOnSmallDisk() {
   const { DATA_DIR } = await emptyStorage();
-  const mount = `mount -t tmpfs -o size=${DISK_BYTES} tmpfs "$DATA_DIR" && exec "$@"`;
+  const mount = `mount -t tmpfs -o size=${DISK_BYTES},mode=700 tmpfs "$DATA_DIR" && exec "$@"`;
   const commandLine = ['unshare', '--map-root-user', '--mount', 'sh', '-c', mount, 'sh', ...BUILT_PROGRAM];
   const server = await startServerProcess({ DATA_DIR }, commandLine);
   onTestFinished(() => server.stop('SIGKILL'));

@@ -15,14 +15,16 @@ function explained(error: unknown): unknown {
 }
 
 /** Listens until the process is asked to stop, and then lets the work in hand finish. */
-export async function serve(server: Server, announce: (address: string) => string): Promise<void> {
+export async function serve(server: Server, welcome: (site: string) => string): Promise<void> {
   // The handlers stay, since npm passes on a Ctrl-C that the terminal has already sent.
   const stopped = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   try {
     const address = await server.listen().catch((error: unknown) => {
       throw explained(error);
     });
-    console.log(announce(address));
+    // Passkeys need a host name; an IP address will not do.
+    const site = server.services.settings.PUBLIC_URL ?? address.replace('127.0.0.1', 'localhost');
+    console.log(`Listening on ${address}\n${welcome(site)}`);
     await stopped;
   } finally {
     await server.close();

@@ -3,6 +3,5 @@ import { readSettings } from '../settings';
 import { serve } from './serve';
 
 export async function start(): Promise<void> {
-  const server = await openServer(readSettings(process.env));
-  await serve(server, (address) => `Listening on ${address}`);
+  await serve(await openServer(readSettings(process.env)), (address) => `Open ${address} in a browser.`);
 }
