@@ -1,7 +1,7 @@
 import { sum } from '../money';
 import { periodOf, type Day } from '../period';
-import { afterBill, afterCharge, afterCredit, openAccount } from './account';
-import type { Account, BillFacts, Penalty } from './account';
+import { afterBill, afterCharge, afterCredit, allocate, openAccount, ownCharge } from './account';
+import type { Account, BillFacts, Debt, Penalty } from './account';
 import { billFigures, VOID_FIGURES, type BillFigures } from './bill-figures';
 
 export interface LedgerBill extends BillFacts {
@@ -41,16 +41,28 @@ export interface Settled {
   bills: Map<string, BillFigures & { penalties: Penalty[] }>;
 }
 
-function afterEntry(account: Account, { seq, kind, amount, day }: LedgerEntry): Account {
-  if (amount < 0) return afterCredit(account, -amount, null);
-  const charged = afterCharge(account, {
-    seq,
-    kind: 'adjustment',
-    billId: null,
-    period: periodOf(day),
-    amount,
-  });
-  return kind === 'refund' ? { ...charged, cover: charged.cover - amount } : charged;
+function chargeOf({ seq, day }: LedgerEntry, amount: number): Debt {
+  return { seq, kind: 'adjustment', billId: null, period: periodOf(day), amount };
+}
+
+/**
+ * A refund takes back money that was credit at the time. If a charge has since been raised or cash reversed,
+ * the replay has already spent that money on the newest charges, and they are unpaid again.
+ */
+function afterRefund(account: Account, refund: LedgerEntry, charges: Debt[], bills: BillFacts[]): Account {
+  const balance = account.balance + refund.amount;
+  const cover = account.cover - refund.amount;
+  const spent = sum(charges, ({ amount }) => amount) - balance;
+  if (spent < 0) charges.push(chargeOf(refund, -spent));
+
+  const unmet = account.unmet.filter(({ dueDate }) => dueDate < refund.day);
+  const penalised = new Set(bills.flatMap(({ penalties }) => penalties.map(({ period }) => period)));
+  for (const [index, { period, dueDate }] of bills.entries()) {
+    if (dueDate < refund.day || penalised.has(period)) continue;
+    const short = -cover - sum(bills.slice(index + 1), ownCharge);
+    if (short > 0) unmet.push({ period, dueDate, short });
+  }
+  return { ...account, balance, cover, unmet, debts: allocate(charges, Math.max(0, spent)).left };
 }
 
 /** A penalty falls away when money that was paid in time is recorded late, or the overdue bill is lowered. */
@@ -73,13 +85,27 @@ export function settle(ledger: Ledger): Settled {
   const lines = [...ledger.bills, ...payments, ...ledger.entries].sort((a, b) => a.seq - b.seq);
 
   let account = openAccount(ledger.openingBalance);
+  const charges = [...account.debts];
   const issued: { bill: LedgerBill; balanceAtIssue: number }[] = [];
   const bills: Settled['bills'] = new Map();
   for (const line of lines) {
     if ('paidOn' in line) {
       account = afterCredit(account, line.amount, line.paidOn);
     } else if ('kind' in line) {
-      if (line.kind !== 'reversal') account = afterEntry(account, line);
+      if (line.kind === 'refund') {
+        account = afterRefund(
+          account,
+          line,
+          charges,
+          issued.map(({ bill }) => bill),
+        );
+      } else if (line.amount < 0) {
+        account = afterCredit(account, -line.amount, null);
+      } else if (line.kind === 'adjustment') {
+        const charge = chargeOf(line, line.amount);
+        charges.push(charge);
+        account = afterCharge(account, charge);
+      }
     } else if (line.isVoid) {
       bills.set(line.id, { ...VOID_FIGURES, penalties: [] });
     } else {
@@ -87,6 +113,13 @@ export function settle(ledger: Ledger): Settled {
         ? line
         : { ...line, penalties: penaltiesOwed(line, account, payments) };
       issued.push({ bill, balanceAtIssue: account.balance });
+      charges.push({
+        seq: bill.seq,
+        kind: 'bill',
+        billId: bill.id,
+        period: bill.period,
+        amount: ownCharge(bill),
+      });
       account = afterBill(account, bill);
     }
   }

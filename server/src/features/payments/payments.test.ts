@@ -301,3 +301,35 @@ describe("a manager's entries", () => {
     expect([await village.balance(id), await village.alerts()]).toEqual([0, []]);
   });
 });
+
+describe('after a refund', () => {
+  test('a bill that is then raised is unpaid, and can fall overdue', async () => {
+    const { village, id } = await openVillage({ latePenalty: 5000 });
+    await village.setClock('2027-02-02');
+    await village.pay(id, 40_000, { queued: true });
+    await village.manager.call(refundCredit, entry(id, { amount: 35_000 }));
+    await village.read(id, 135, { period: '2027-01' });
+    expect(await village.bills(id)).toMatchObject([{ status: 'partially_paid', remaining: 35_000 }]);
+    expect((await village.manager.call(getDashboard)).arrearsTotal).toBe(35_000);
+    await village.setClock('2027-02-25');
+    expect((await village.read(id, 150)).balance).toBe(80_000);
+  });
+
+  test('reversing the cash that was handed back reopens the bill', async () => {
+    const { village, id } = await billedFor(1);
+    await village.pay(id, 40_000);
+    const second = await village.pay(id, 40_000, { queued: true });
+    await village.manager.call(refundCredit, entry(id, { amount: 40_000 }));
+    await village.manager.call(reverseCash, entry(second.id));
+    expect(await village.bills(id)).toMatchObject([{ status: 'issued', remaining: 40_000 }]);
+  });
+
+  test('what was handed back beyond all bills is owed too', async () => {
+    const { village, id } = await billedFor(1);
+    const cash = await village.pay(id, 50_000, { queued: true });
+    await village.manager.call(refundCredit, entry(id, { amount: 10_000 }));
+    await village.manager.call(reverseCash, entry(cash.id));
+    expect(await village.balance(id)).toBe(50_000);
+    expect((await village.pay(id, 50_000)).covered).toMatchObject([{ amount: 40_000 }, { amount: 10_000 }]);
+  });
+});
