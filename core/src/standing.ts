@@ -1,6 +1,6 @@
 import { afterCharge, afterCredit, type Account } from './ledger/account';
 import { billDrafter, type BillingTerms, type Billable } from './ledger/draft-bills';
-import type { Meter } from './meter/meter';
+import { onMeter, type Meter } from './meter/meter';
 import { isUnusuallyHigh, photoDoubts, type Evidence, type ReviewReason } from './meter/review';
 import { tentativeUsage, usageOf, type Sighting, type Usage } from './meter/usage';
 import { addMonths, later, periodOf, type Day, type Period } from './period';
@@ -72,6 +72,8 @@ export function judgeReading(
 ): { usage: Usage; reviewReasons: ReviewReason[] } {
   assertReadable(customer, terms, attempt.period);
   const meter = meterFor(customer.standing, attempt.period);
+  // It shows a meter whose successor has been read since, so its water is billed already.
+  if (attempt.takenOn < (meter.fittedOn ?? '')) throw new Refusal('superseded', { period: attempt.period });
   const tentative = tentativeUsage(meter, attempt);
   if (attempt.askManager && !attempt.rollover && attempt.value < tentative.previousValue) {
     return { usage: tentative, reviewReasons: ['below_previous'] };
@@ -129,12 +131,11 @@ export function previewBill(
     penaltyAmount = drafted.bills.at(-1)?.figures.penaltyAmount ?? 0;
   }
 
-  const { replacements, recent } = meterFor(customer.standing, period);
+  const earlier = meterFor(customer.standing, period);
   const meter: Meter = {
     value,
-    meterId,
-    replacements: replacements.slice(replacements.findIndex(({ id }) => id === meterId) + 1),
-    recent: [...recent, { period, usageM3 }],
+    ...onMeter(earlier, meterId),
+    recent: [...earlier.recent, { period, usageM3 }],
   };
   const usageAmount = priceUsage(tariff.blocks, usageM3);
   return {

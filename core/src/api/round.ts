@@ -10,6 +10,7 @@ import { Prices, Tariff } from './tariffs';
 const Meter = z.object({
   value: z.int(),
   meterId: z.string().nullable(),
+  fittedOn: z.string().nullable(),
   replacements: z.array(
     z.object({
       id: z.string(),
@@ -57,6 +58,8 @@ export const RoundEntry = Customer.extend({
   standing,
   /** The numbers of the recent cash receipts that `standing` counts, so that a phone does not count them again. */
   receipts: z.array(z.string()),
+  /** When their photos were last erased. A phone drops any that it took before then. */
+  wipedAt: z.string().nullable(),
 });
 export type RoundEntry = z.infer<typeof RoundEntry>;
 

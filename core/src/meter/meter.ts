@@ -22,6 +22,8 @@ export interface Meter {
   /** The last confirmed reading, or the initial one. */
   value: number;
   meterId: string | null;
+  /** The day on which that meter was put in. Null for the first meter. */
+  fittedOn: Day | null;
   /** Replacements since then, oldest first. */
   replacements: Replacement[];
   /** Confirmed usage in the latest months, oldest first. */
@@ -29,6 +31,19 @@ export interface Meter {
 }
 
 export const AVERAGED_MONTHS = 6;
+
+/** What is known of the meters once a reading on that one is confirmed. */
+export function onMeter(
+  { fittedOn, replacements }: { fittedOn: Day | null; replacements: readonly Replacement[] },
+  meterId: string | null,
+): Pick<Meter, 'meterId' | 'fittedOn' | 'replacements'> {
+  const index = replacements.findIndex(({ id }) => id === meterId);
+  return {
+    meterId,
+    fittedOn: replacements[index]?.date ?? fittedOn,
+    replacements: replacements.slice(index + 1),
+  };
+}
 
 /** `readings` and `replacements` are both oldest first. */
 export function meterOf(
@@ -40,8 +55,7 @@ export function meterOf(
   const meterId = last?.meterId ?? null;
   return {
     value: last?.value ?? initialReading,
-    meterId,
-    replacements: replacements.slice(replacements.findIndex(({ id }) => id === meterId) + 1),
+    ...onMeter({ fittedOn: null, replacements }, meterId),
     recent: readings
       .filter(({ period }) => last && period > addMonths(last.period, -AVERAGED_MONTHS))
       .map(({ period, usageM3 }) => ({ period, usageM3 })),

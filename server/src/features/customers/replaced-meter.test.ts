@@ -101,3 +101,15 @@ test("the new meter's number and wheels replace the old ones", async () => {
     meterDigits: 4,
   });
 });
+
+test('a late reading of the old meter is never measured against the new one', async () => {
+  const { village, id } = await openVillage({}, { initialReading: 5 });
+  await village.setClock('2027-02-05');
+  await village.manager.call(
+    addInstallationEvent,
+    swap(id, { date: '2027-02-04', oldMeterFinalReading: 20 }),
+  );
+  expect((await village.read(id, 1, { period: '2027-01' })).usageM3).toBe(16);
+  const body = await village.readingBody(id, 19, { takenAt: at('2027-02-02') });
+  expect(await village.officer.refusal(createReading, { body })).toMatchObject({ code: 'superseded' });
+});
