@@ -1,3 +1,4 @@
+import { addInstallationEvent } from '@core/api/customers';
 import { correctReading } from '@core/api/readings';
 import { expect, test } from 'vitest';
 import { scopeOf } from '../../scope';
@@ -77,4 +78,17 @@ test('an implausible one goes to review, and the month is billed as not read', a
   expect(await village.alerts()).toContainEqual(
     expect.objectContaining({ readingId: held.id, reviewReasons: ['high_usage'] }),
   );
+});
+
+test('one above the final reading of a meter removed since is dropped, and the run still bills the month', async () => {
+  const { village, id } = await villageWithHeldPhoto(148);
+  await village.setClock('2027-02-10');
+  await village.manager.call(addInstallationEvent, {
+    params: { id },
+    body: { id: crypto.randomUUID(), type: 'meter_replace', date: '2027-02-10', oldMeterFinalReading: 143 },
+  });
+  await village.setClock('2027-03-02');
+  expect((await village.bills(id))[1]).toMatchObject({ basis: 'not_read', total: 5000 });
+  expect(await village.alerts()).toMatchObject([{ kind: 'not_read' }]);
+  expect((await village.read(id, 7)).usageM3).toBe(15);
 });
