@@ -42,11 +42,11 @@ export async function certificateOf({
   }
 }
 
-/** Plain HTTP is for a caller on this machine. A proxy that nobody vouched for only looks like one. */
-function isPrivate(request: FastifyRequest, { TRUST_PROXY, STAND_INS }: Settings): boolean {
+/** Plain HTTP is for a caller on this machine. One that a proxy relays only looks like one. */
+function isPrivate(request: FastifyRequest, { STAND_INS }: Settings): boolean {
   if (request.protocol === 'https' || STAND_INS) return true;
   const { forwarded, 'x-forwarded-for': forwardedFor, 'x-real-ip': realIp } = request.headers;
-  const isRelayed = TRUST_PROXY.length === 0 && (forwarded ?? forwardedFor ?? realIp) !== undefined;
+  const isRelayed = (forwarded ?? forwardedFor ?? realIp) !== undefined;
   return isLoopback(request.ip) && !isRelayed;
 }
 

@@ -2,7 +2,7 @@ import type { Tables, UtilityTables } from '../../db/tables';
 
 /**
  * The one list of what is personal. Erasure works from it, and a test fails on a text column that is in neither
- * this list nor `plain-data.ts`.
+ * this list nor its own list of plain ones.
  */
 
 /** How far an erasure goes. Each depth includes those before it. */
