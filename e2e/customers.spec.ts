@@ -56,4 +56,17 @@ test('a form that is left on purpose saves nothing', async ({ page, village, ope
   await button(page, 'Buang').click();
   await expect(page).toHaveURL('/customers');
   await expect(shown(page, 'Belum ada pelanggan')).toBeVisible();
+
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await button(page, 'Tambah pelanggan').click();
+  await input(page, 'Nama').fill('Batal Contoh');
+  await page.getByRole('link', { name: 'Tarif' }).click();
+  await button(page, 'Buang').click();
+  await expect(page).toHaveURL('/tariffs');
+
+  await button(page, 'Tambah tarif').click();
+  await input(page, 'Nama golongan').fill('Batal');
+  await page.goBack();
+  await button(page, 'Lanjut mengisi').click();
+  await expect(input(page, 'Nama golongan')).toHaveValue('Batal');
 });

@@ -11,7 +11,8 @@ module.exports = {
   // Each weight is a font file of its own, so `font-bold` names a family and never fakes a weight.
   corePlugins: { fontWeight: false },
   theme: {
-    colors,
+    // Tailwind's base styles colour placeholders with gray-400.
+    colors: { ...colors, gray: { 400: colors.hint } },
     screens: { wide: px(sizes.wide) },
     fontFamily: {
       regular: family(fonts.regular),

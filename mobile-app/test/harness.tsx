@@ -75,7 +75,10 @@ http.defaults.adapter = async (config) => {
   const isValid = route.endpoint.body?.safeParse(body).success ?? true;
   const request = { url, query: config.params as unknown, body, authorization: config.headers.Authorization };
   const result = isValid ? await route.handle(request) : refusal('invalid');
-  const { status, data } = result instanceof Reply ? result : new Reply(route.endpoint.status ?? 200, result);
+  const { status, data } =
+    result instanceof Reply
+      ? result
+      : new Reply(result === undefined ? 204 : (route.endpoint.status ?? 200), result);
   return { status, data, statusText: '', headers: {}, config };
 };
 

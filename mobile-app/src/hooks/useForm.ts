@@ -31,8 +31,6 @@ export type Form<Values, Output = unknown> = {
   /** What to show by the save button after a save that failed. */
   failure: string | null;
   dirty: boolean;
-  /** False from the moment a save begins, so that a save which leaves the screen is not questioned. */
-  isDirty: () => boolean;
   busy: boolean;
   submit: () => Promise<void>;
 };
@@ -108,7 +106,6 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
     valid: parsed.success ? parsed.data : null,
     failure: hasMarkedField ? t('common.checkFields') : thrown ? errorText(thrown) : null,
     dirty,
-    isDirty: () => dirty && !saving.current,
     busy,
     submit,
   };

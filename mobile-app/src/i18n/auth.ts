@@ -62,7 +62,7 @@ export const auth = {
     timezone: ['Zona waktu', 'Time zone'],
     zones: {
       west: ['WIB (Sumatra, Jawa)', 'WIB (Sumatra, Java)'],
-      central: ['WITA (Bali, Nusa Tenggara, Sulawesi)', 'WITA (Bali, Nusa Tenggara, Sulawesi)'],
+      central: ['WITA (Bali, NTB, NTT, Sulawesi)', 'WITA (Bali, NTB, NTT, Sulawesi)'],
       east: ['WIT (Maluku, Papua)', 'WIT (Maluku, Papua)'],
     },
     firstPeriod: ['Bulan pertama yang ditagih', 'First month to bill'],

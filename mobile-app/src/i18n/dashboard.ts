@@ -21,6 +21,8 @@ export const dashboard = {
   billed: ['Ditagihkan', 'Billed'],
   arrears: ['Tunggakan', 'Arrears'],
   beforeThisMonth: ['Sebelum bulan ini', 'Before this month'],
+  toRead: ['Belum dicatat', 'Not yet read'],
+  read: ['Sudah dicatat', 'Read'],
   activeCustomers: ['Pelanggan aktif', 'Active customers'],
   unreadInbox: ['Pesan baru', 'Unread inbox'],
   start: {

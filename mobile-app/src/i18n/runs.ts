@@ -1,7 +1,7 @@
 import type { Words } from './words';
 
 export const runs = {
-  one: ['Penagihan {{period, period}}', 'Billing for {{period, period}}'],
+  one: ['Penagihan', 'Billing run'],
   upcoming: ['Bulan berjalan', 'Coming up'],
   startsAt: ['Berjalan otomatis {{when}}', 'Runs by itself on {{when}}'],
   past: ['Bulan sebelumnya', 'Earlier months'],

@@ -11,11 +11,13 @@ import { BillSummary } from '@/components/bills/BillSummary';
 import { CustomerLink } from '@/components/customers/CustomerLink';
 import { Columns, QueryView, Screen } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useFormat } from '@/hooks/useFormat';
 import { useSession } from '@/hooks/useSession';
 
 export function BillScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
+  const format = useFormat();
   const { isManager } = useSession();
   const query = useApiQuery(
     getBill,
@@ -24,7 +26,8 @@ export function BillScreen(): ReactElement {
   );
   return (
     <Screen
-      title={query.data ? t('bills.title', { period: query.data.period }) : t('bills.one')}
+      title={t('bills.one')}
+      subtitle={query.data && format.period(query.data.period)}
       parent={query.data && `/customers/${query.data.customerId}`}
       action={isManager && query.data && <BillActions bill={query.data} />}
     >

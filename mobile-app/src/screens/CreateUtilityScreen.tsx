@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { AuthFrame } from '@/components/auth/AuthFrame';
 import { UtilityForm } from '@/components/auth/UtilityForm';
+import { DeleteMyData } from '@/components/privacy/DeleteMyData';
 import { Button, Divider, Notice, Text } from '@/components/ui';
 import { toast } from '@/lib/toast';
 import { refreshSession, signOut } from '@/services/session';
@@ -14,6 +15,7 @@ export function CreateUtilityScreen(): ReactElement | null {
   const { t } = useTranslation();
   const me = useStore(sessionStore, (state) => state.me);
   const [creating, setCreating] = useState(false);
+  const [deleting, setDeleting] = useState(false);
   if (!me) return null;
   if (creating) return <UtilityForm me={me} onBack={() => setCreating(false)} />;
 
@@ -31,6 +33,13 @@ export function CreateUtilityScreen(): ReactElement | null {
       <Text tone="slate">{t('auth.notLinked.manager')}</Text>
       <Button label={t('auth.utility.create')} onPress={() => setCreating(true)} />
       <Button compact variant="quiet" label={t('auth.notLinked.signOut')} onPress={signOut} />
+      <Button
+        compact
+        variant="quiet"
+        label={t('accounts.privacy.mine.title')}
+        onPress={() => setDeleting(true)}
+      />
+      {deleting && <DeleteMyData onClose={() => setDeleting(false)} />}
     </AuthFrame>
   );
 }

@@ -3,12 +3,14 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SendBill } from '@/components/channels/SendBill';
 import { CustomerActions } from '@/components/customers/CustomerActions';
 import { InstallationHistory } from '@/components/customers/InstallationHistory';
 import { OwedCard } from '@/components/customers/OwedCard';
 import { ProfileCard } from '@/components/customers/ProfileCard';
 import { ReadingList } from '@/components/customers/ReadingList';
 import { Statement } from '@/components/customers/Statement';
+import { PersonalData } from '@/components/privacy/PersonalData';
 import { CopyAge } from '@/components/round/CopyAge';
 import { WaitingItems } from '@/components/round/WaitingItems';
 import { Columns, QueryView, Screen } from '@/components/ui';
@@ -49,7 +51,10 @@ export function CustomerDetailScreen(): ReactElement {
         <Columns
           first={
             <>
-              <OwedCard customer={standing.customer} debts={standing.debts} />
+              {isManager && history && <PersonalData customer={history.customer} place="top" />}
+              <OwedCard customer={standing.customer} debts={standing.debts}>
+                <SendBill bill={history?.bills.find(({ status }) => status !== 'void')} />
+              </OwedCard>
               <CopyAge onlyIfOld />
               <WaitingItems customerId={id} />
               {statement}
@@ -64,6 +69,7 @@ export function CustomerDetailScreen(): ReactElement {
                 meterValue={standing.meterValue}
               />
               {history && <InstallationHistory history={history} />}
+              {isManager && history && <PersonalData customer={history.customer} place="end" />}
             </>
           }
         />

@@ -68,7 +68,7 @@ export function CustomersScreen(): ReactElement {
             icon={Plus}
             label={t('common.add')}
             accessibilityLabel={t('customers.add')}
-            onPress={() => router.push('/customers/new')}
+            onPress={() => router.navigate('/customers/new')}
           />
         )}
       </View>

@@ -13,12 +13,14 @@ import { runPollMs } from '@/components/runs/RunStatus';
 import { RunSummary } from '@/components/runs/RunSummary';
 import { Badge, EmptyState, List, ListRow, Pills, Screen, Text } from '@/components/ui';
 import { useApiQuery, usePagedQuery } from '@/hooks/useApiQuery';
+import { useFormat } from '@/hooks/useFormat';
 import { joinFacts } from '@/lib/join-facts';
 import { customerName } from '@/lib/names';
 
 /** One month's run, and each of its bills with its send status. */
 export function RunScreen(): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { period } = useLocalSearchParams<{ period: string }>();
   const [sendStatus, setSendStatus] = useState<SendStatus | ''>('');
   const [repricing, setRepricing] = useState(false);
@@ -40,6 +42,9 @@ export function RunScreen(): ReactElement {
   const header = run && (
     <>
       <RunSummary run={run} />
+      <Text role="heading" aria-level={2} variant="heading" className="mt-2">
+        {t('runs.counts.bills')}
+      </Text>
       {(statuses.length > 1 || sendStatus !== '') && (
         <Pills<SendStatus | ''>
           label={t('runs.sendFilter')}
@@ -59,7 +64,8 @@ export function RunScreen(): ReactElement {
 
   return (
     <Screen
-      title={t('runs.one', { period })}
+      title={t('runs.one')}
+      subtitle={format.period(period)}
       parent="/runs"
       scroll={false}
       action={
@@ -78,7 +84,7 @@ export function RunScreen(): ReactElement {
             title={customerName(t, bill.customer)}
             subtitle={joinFacts(bill.customer.customerNo, bill.customer.address)}
             trailing={<Text variant="strong">{formatRupiah(bill.total)}</Text>}
-            onPress={() => router.push(`/bills/${bill.id}`)}
+            onPress={() => router.navigate(`/bills/${bill.id}`)}
           >
             <BillBadge status={bill.status} />
             <SendBadge status={bill.sendStatus} />

@@ -20,7 +20,7 @@ export function TariffsScreen(): ReactElement {
         className="wide:self-start"
         icon={Plus}
         label={t('tariffs.add')}
-        onPress={() => router.push('/tariffs/new')}
+        onPress={() => router.navigate('/tariffs/new')}
       />
       <QueryView query={tariffs}>
         {(items) =>

@@ -103,13 +103,14 @@ export async function call<E extends Endpoint>(
     const error = errorOf(response);
     if (error.code === 'duplicate') return null as CallResult<E>;
     // A late answer to an earlier session's call must not end the present one.
-    if (error.status === 401 && token && token === sessionStore.getState().token) {
+    const isOwn = endpoint.access !== 'public' && token !== null && token === sessionStore.getState().token;
+    if (error.status === 401 && isOwn) {
       sessionStore.setState({ token: null, me: null, expired: true });
     }
     throw error;
   }
   if (endpoint.produces) return new Uint8Array(response.data as ArrayBuffer) as CallResult<E>;
-  if (!endpoint.response) return undefined as CallResult<E>;
+  if (response.status === 204) return undefined as CallResult<E>;
   // A hotspot's login page answers 200 to anything. Taking that for success would lose a queued payment.
   if (typeof response.data !== 'object' || response.data === null) throw new ApiError('unreachable', 0);
   return response.data as CallResult<E>;

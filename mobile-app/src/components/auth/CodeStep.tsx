@@ -1,5 +1,5 @@
 import { getSignInOptions, requestCode, verifyCode } from '@core/api/accounts';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,10 +15,16 @@ import { AuthFrame } from './AuthFrame';
 export function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
   const { t } = useTranslation();
   const delivery = useApiQuery(getSignInOptions, {}).data?.codeDelivery;
+  // A code works once, so its token is kept in case the signal drops before the session has started.
+  const [earned, setEarned] = useState<string | null>(null);
   const form = useForm({
     schema: verifyCode.body,
     initial: { email, code: '' },
-    onSubmit: async (body) => startSession((await call(verifyCode, { body })).token),
+    onSubmit: async (body) => {
+      const token = earned ?? (await call(verifyCode, { body })).token;
+      setEarned(token);
+      await startSession(token);
+    },
   });
   return (
     <AuthFrame title={t('auth.codeTitle')}>

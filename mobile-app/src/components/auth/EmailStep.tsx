@@ -12,6 +12,7 @@ import { serverStore } from '@/services/server-store';
 import { sessionStore } from '@/services/session-store';
 
 import { AuthFrame } from './AuthFrame';
+import { PasskeyButton } from './PasskeyButton';
 
 export function EmailStep({
   email,
@@ -42,6 +43,7 @@ export function EmailStep({
         {...form.field('email')}
       />
       <Submit form={form} submitLabel={t('auth.sendCode')} />
+      <PasskeyButton />
       {Platform.OS !== 'web' && origin && (
         <Button
           compact

@@ -34,7 +34,7 @@ export function BillReading({ bill }: { bill: BillDetail }): ReactElement {
             variant="secondary"
             icon={Camera}
             label={t('customers.readMeter')}
-            onPress={() => router.push(`/read/${customer.id}`)}
+            onPress={() => router.navigate(`/read/${customer.id}`)}
           />
         )}
       </Card>

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SendBill } from '@/components/channels/SendBill';
 import { Button, Card, KeyValue, Notice, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -43,9 +44,10 @@ export function BillSummary({ bill }: { bill: BillDetail }): ReactElement {
         <Button
           icon={Banknote}
           label={t('customers.collect')}
-          onPress={() => router.push(`/collect/${customer.id}`)}
+          onPress={() => router.navigate(`/collect/${customer.id}`)}
         />
       )}
+      <SendBill bill={bill} />
     </Card>
   );
 }

@@ -32,7 +32,9 @@ export function CustomerActions({ history }: { history: CustomerHistory }): Reac
           reconnect: isKept && customer.status !== 'active',
           install: isKept && !events.some(({ type }) => type === 'install'),
         }}
-        onChoose={(name) => (name === 'edit' ? router.push(`/customers/${customer.id}/edit`) : setOpen(name))}
+        onChoose={(name) =>
+          name === 'edit' ? router.navigate(`/customers/${customer.id}/edit`) : setOpen(name)
+        }
       />
       {open === 'correct' && correctable && (
         <CorrectSheet reading={correctable} meterDigits={customer.meterDigits} onClose={sheet.onClose} />

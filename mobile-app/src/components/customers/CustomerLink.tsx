@@ -17,7 +17,7 @@ export function CustomerLink({ customer }: { customer: CustomerLabel }): ReactEl
         leading={<IconDisc as={User} />}
         title={customerName(t, customer)}
         subtitle={joinFacts(customer.customerNo, customer.address)}
-        onPress={() => router.push(`/customers/${customer.id}`)}
+        onPress={() => router.navigate(`/customers/${customer.id}`)}
       />
     </RowGroup>
   );

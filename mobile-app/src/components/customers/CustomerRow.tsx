@@ -17,7 +17,7 @@ export function CustomerRow({ customer }: { customer: Customer }): ReactElement 
     <ListRow
       title={customerName(t, customer)}
       subtitle={joinFacts(customerNo, address)}
-      onPress={() => router.push(`/customers/${id}`)}
+      onPress={() => router.navigate(`/customers/${id}`)}
       trailing={
         balance !== 0 && (
           <>

@@ -59,7 +59,7 @@ export function OwedCard({ customer, debts, children }: OwedCardProps): ReactEle
           <Button
             icon={Banknote}
             label={t('customers.collect')}
-            onPress={() => router.push(`/collect/${id}`)}
+            onPress={() => router.navigate(`/collect/${id}`)}
           />
         )}
         {!erasedAt && (
@@ -67,7 +67,7 @@ export function OwedCard({ customer, debts, children }: OwedCardProps): ReactEle
             icon={Camera}
             variant={balance > 0 ? 'secondary' : 'primary'}
             label={t('customers.readMeter')}
-            onPress={() => router.push(`/read/${id}`)}
+            onPress={() => router.navigate(`/read/${id}`)}
           />
         )}
         {children}

@@ -27,7 +27,7 @@ export function ReadingList({ readings }: { readings: Reading[] }): ReactElement
             trailing={
               state === 'confirmed' && <Text variant="strong">{t('common.m3', { value: usageM3 })}</Text>
             }
-            onPress={() => router.push(`/readings/${id}`)}
+            onPress={() => router.navigate(`/readings/${id}`)}
           >
             {state !== 'confirmed' && <ReadingBadge state={state} />}
           </ListRow>

@@ -37,7 +37,7 @@ function Line({ line, history }: { line: StatementLine; history: CustomerHistory
         staffName(t, history.staff, line.by),
         line.reason,
       )}
-      onPress={href && (() => router.push(href))}
+      onPress={href && (() => router.navigate(href))}
       keepsChevronSpace
       trailing={
         <>

@@ -18,7 +18,7 @@ export function FirstSteps({ hasTariff }: { hasTariff: boolean }): ReactElement 
           title={t('dashboard.start.customersTitle')}
           message={t('dashboard.start.customersMessage')}
         >
-          <Button icon={Plus} label={t('customers.add')} onPress={() => router.push('/customers/new')} />
+          <Button icon={Plus} label={t('customers.add')} onPress={() => router.navigate('/customers/new')} />
           <Button
             compact
             variant="quiet"
@@ -28,7 +28,7 @@ export function FirstSteps({ hasTariff }: { hasTariff: boolean }): ReactElement 
         </EmptyState>
       ) : (
         <EmptyState icon={Tags} title={t('dashboard.start.title')} message={t('dashboard.start.message')}>
-          <Button icon={Plus} label={t('tariffs.add')} onPress={() => router.push('/tariffs/new')} />
+          <Button icon={Plus} label={t('tariffs.add')} onPress={() => router.navigate('/tariffs/new')} />
         </EmptyState>
       )}
     </Card>

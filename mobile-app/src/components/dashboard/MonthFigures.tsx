@@ -16,7 +16,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useNavigationSections';
 
 // Cards share a row while their figures fit, and take a row each when they do not.
-const SHARE = 'min-w-[45%] grow wide:min-w-[30%]';
+const SHARE = 'min-w-[45%] grow wide:min-w-64 wide:basis-0';
 
 export function MonthFigures({ figures }: { figures: ResponseOf<typeof getDashboard> }): ReactElement {
   const { t } = useTranslation();

@@ -42,7 +42,7 @@ export function ReadingCard({
       )}
       {isPending && !canSettle && <Notice message={t('readings.review.forManager')} />}
       {billId !== null && (
-        <Button label={t('readings.openBill')} onPress={() => router.push(`/bills/${billId}`)} />
+        <Button label={t('readings.openBill')} onPress={() => router.navigate(`/bills/${billId}`)} />
       )}
       {isManager && isCorrectable && (
         <Button variant="secondary" label={t('actions.correct.title')} onPress={() => setCorrecting(true)} />

@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, ListRow } from '@/components/ui';
+import { Badge, ListRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { joinFacts } from '@/lib/join-facts';
 
 import { RunBadge, RunProgress } from './RunStatus';
 
@@ -16,13 +15,15 @@ export function RunRow({ run }: { run: BillingRun }): ReactElement {
   return (
     <ListRow
       title={format.period(run.period)}
-      subtitle={joinFacts(
-        t('runs.bills', { count: run.billCount }),
-        isAhead && t('runs.startsAt', { when: format.instant(run.dueAt) }),
-      )}
+      subtitle={t('runs.bills', { count: run.billCount })}
       trailing={<RunBadge run={run} />}
-      onPress={() => router.push(`/runs/${run.period}`)}
+      onPress={() => router.navigate(`/runs/${run.period}`)}
     >
+      {isAhead && (
+        <Text variant="small" tone="hint">
+          {t('runs.startsAt', { when: format.instant(run.dueAt) })}
+        </Text>
+      )}
       {run.failedSends > 0 && (
         <Badge tone="danger" label={t('runs.failedSends', { count: run.failedSends })} />
       )}

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RunSending } from '@/components/channels/RunSending';
 import { Button, Card, FigureStrip, ListRow, Notice, RowGroup, Section, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { codeText } from '@/lib/error-text';
@@ -48,6 +49,7 @@ export function RunSummary({ run }: { run: ResponseOf<typeof getRun> }): ReactEl
           ]}
         />
         <Notice tone="warning" message={canRun ? t('runs.missed') : null} />
+        <RunSending run={run} />
         <View className="gap-2 wide:flex-row">
           {canRun && (
             <Button
@@ -61,7 +63,7 @@ export function RunSummary({ run }: { run: ResponseOf<typeof getRun> }): ReactEl
               variant="secondary"
               icon={Printer}
               label={t('runs.slips')}
-              onPress={() => router.push(`/runs/${period}/slips`)}
+              onPress={() => router.navigate(`/runs/${period}/slips`)}
             />
           )}
         </View>
@@ -74,7 +76,7 @@ export function RunSummary({ run }: { run: ResponseOf<typeof getRun> }): ReactEl
                 key={customer.id}
                 title={customerName(t, customer)}
                 subtitle={codeText(code)}
-                onPress={() => router.push(`/customers/${customer.id}`)}
+                onPress={() => router.navigate(`/customers/${customer.id}`)}
               />
             ))}
           </RowGroup>

@@ -15,7 +15,7 @@ export function TariffCard({ tariff }: { tariff: Tariff }): ReactElement {
     return above === 0 ? t('tariffs.range.all') : t('tariffs.range.above', { above });
   };
   return (
-    <Card className="wide:w-[48.5%]" onPress={() => router.push(`/tariffs/${tariff.id}`)}>
+    <Card className="wide:w-[48.5%]" onPress={() => router.navigate(`/tariffs/${tariff.id}`)}>
       <View className="flex-row items-center gap-2">
         <Text variant="heading" className="flex-1">
           {tariff.name}

@@ -49,7 +49,7 @@ export function Divider(): ReactElement {
 /** Two columns on a wide screen; on a phone, `first` above `second`. */
 export function Columns({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
   return (
-    <View className="gap-4 wide:flex-row wide:items-start wide:gap-6">
+    <View className="gap-4 wide:flex-row wide:items-start">
       <View className="gap-4 wide:flex-1">{first}</View>
       <View className="gap-4 wide:flex-1">{second}</View>
     </View>

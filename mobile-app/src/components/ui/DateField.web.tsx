@@ -1,12 +1,18 @@
+import { day as daySchema } from '@core/api/fields';
 import { type ReactElement, useState } from 'react';
+
+import { useFormat } from '@/hooks/useFormat';
 
 import type { DateFieldProps } from './DateField';
 import { Field } from './Field';
 
 export function DateField({ value, onChange, min, max, ...frame }: DateFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const { day } = useFormat();
+  // The browser orders day and month by its own language, so the day is also given in words.
+  const inWords = value && daySchema.safeParse(value).success ? day(value) : undefined;
   return (
-    <Field {...frame} focused={focused}>
+    <Field hint={inWords} {...frame} focused={focused}>
       <input
         type="date"
         aria-label={frame.label}

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { HeaderStatus } from '@/components/shell/HeaderStatus';
+import { SyncBadge } from '@/components/round/SyncBadge';
+import { DemoMark } from '@/components/shell/DemoMark';
 import type { SectionName } from '@/constants/sections';
 import { useNavigationSections } from '@/hooks/useNavigationSections';
 
@@ -16,6 +17,9 @@ const COLUMNS = {
   form: 'w-full max-w-form self-center px-gutter',
   page: 'w-full max-w-page self-center px-gutter wide:px-8',
 };
+
+/** A longer title is set smaller, so that it stays on one line of a phone. */
+const LONG_TITLE = 18;
 
 const ColumnContext = createContext(COLUMNS.page);
 
@@ -57,29 +61,40 @@ export function Screen(props: ScreenProps): ReactElement {
     <ColumnContext value={column}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-ground">
         <View className="flex-1" style={{ paddingTop: top, paddingBottom: section ? 0 : bottom }}>
-          <View className={`${column} min-h-16 flex-row items-center gap-2 py-2 wide:pt-6`}>
+          <View className={`${column} min-h-16 flex-row items-center gap-2 pb-2 pt-3 wide:pt-6`}>
             {!listed && (
               <View className="-ml-3">
                 <IconButton icon={ArrowLeft} label={t('common.back')} onPress={() => goBack(parent)} />
               </View>
             )}
             <View className="flex-1">
-              <Text role="heading" aria-level={1} variant={listed ? 'title' : 'amount'} numberOfLines={2}>
+              <Text
+                role="heading"
+                aria-level={1}
+                variant={listed && title.length <= LONG_TITLE ? 'title' : 'amount'}
+                numberOfLines={2}
+              >
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="small" tone="slate" numberOfLines={2}>
-                  {subtitle}
-                </Text>
+                <View className="flex-row items-center gap-2">
+                  <Text variant="small" tone="slate" numberOfLines={2} className="shrink">
+                    {subtitle}
+                  </Text>
+                  {section && <DemoMark />}
+                </View>
               ) : null}
             </View>
-            {section && <HeaderStatus />}
+            {section && !subtitle && <DemoMark />}
+            {section && <SyncBadge />}
             {action}
           </View>
           {scroll ? <ScrollPage>{children}</ScrollPage> : <View className="flex-1">{children}</View>}
           {footer ? (
             <View className="border-t border-line bg-white py-3">
-              <View className={`${column} gap-2`}>{footer}</View>
+              <View className={column}>
+                <View className={`gap-2 ${width === 'page' ? 'wide:w-96 wide:self-end' : ''}`}>{footer}</View>
+              </View>
             </View>
           ) : null}
         </View>

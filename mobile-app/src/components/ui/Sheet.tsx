@@ -10,6 +10,9 @@ import { Button, IconButton } from './Button';
 import { Notice } from './Notice';
 import { Text } from './Text';
 
+/** With less height than this, as above a keyboard, a pinned footer would leave no room for the fields. */
+const ROOM_TO_PIN_FOOTER = 520;
+
 type SheetProps = {
   title: string;
   onClose: () => void;
@@ -25,6 +28,9 @@ export function Sheet({ title, onClose, dirty = false, footer, children }: Sheet
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const [asking, setAsking] = useState(false);
+  const [room, setRoom] = useState(Infinity);
+  const buttons = footer ? <View className="gap-2">{footer}</View> : null;
+  const isPinned = room >= ROOM_TO_PIN_FOOTER;
   const close = (): void => (dirty ? setAsking(true) : onClose());
   return (
     <Modal
@@ -38,6 +44,7 @@ export function Sheet({ title, onClose, dirty = false, footer, children }: Sheet
         <View
           className="flex-1 items-center justify-end wide:justify-center wide:pb-6"
           style={{ paddingTop: top + 24 }}
+          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
         >
           <Pressable aria-hidden tabIndex={-1} onPress={close} className="absolute inset-0 cursor-default" />
           <View
@@ -56,8 +63,9 @@ export function Sheet({ title, onClose, dirty = false, footer, children }: Sheet
               contentContainerClassName="gap-4 px-gutter pb-4 pt-1"
             >
               {children}
+              {!isPinned && buttons}
             </ScrollView>
-            {footer ? <View className="gap-2 px-gutter pb-gutter pt-1">{footer}</View> : null}
+            {isPinned && buttons && <View className="px-gutter pb-gutter pt-1">{buttons}</View>}
           </View>
         </View>
       </KeyboardAvoidingView>

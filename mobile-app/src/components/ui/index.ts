@@ -2,6 +2,7 @@ export { Badge } from './Badge';
 export { Button, IconButton } from './Button';
 export { Card, Columns, Divider, Section } from './Card';
 export { Checkbox } from './Checkbox';
+export { Choices } from './Choices';
 export { DateField } from './DateField';
 export { FormSheet, Submit } from './FormParts';
 export { Icon, IconDisc, type IconShape } from './Icon';
