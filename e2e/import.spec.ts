@@ -1,13 +1,16 @@
 import { listCustomers } from '@core/api/customers';
+import { createTariff } from '@core/api/tariffs';
 import type { Page } from '@playwright/test';
 import { sampleWorkbook } from '@server/features/import/file/sample-workbook';
+import { HOUSEHOLD } from '@server/testing/village';
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { checkScreen, expect, shown, test } from './support/test';
 
 async function choose(page: Page, name: string, buffer: Buffer): Promise<void> {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    page.getByRole('button', { name: /^Pilih berkas/ }).click(),
+    page.getByRole('button', { name: /^(Pilih berkas|Choose a file)/ }).click(),
   ]);
   await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer });
 }
@@ -82,4 +85,35 @@ test('lets the manager choose the sheet of a workbook that has one for each mont
   await page.getByRole('button', { name: 'Impor 1 pelanggan' }).click();
   await expect(shown(page, 'Impor selesai')).toBeVisible();
   expect((await village.manager.call(listCustomers)).items).toMatchObject([{ initialReading: 9 }]);
+});
+
+test.describe('in English on a wide screen', () => {
+  test.use({ locale: 'en-GB', viewport: { width: 1280, height: 900 } });
+
+  test('words problems and notices, and takes a tariff for rows that name none', async ({
+    page,
+    village,
+    openAs,
+  }) => {
+    const tariff = await village.manager.call(createTariff, {
+      body: { ...HOUSEHOLD, id: randomUUID(), name: 'Sosial' },
+    });
+    await openAs(village.manager, '/import');
+    await choose(page, 'list.csv', Buffer.from('Customer No,Name,Penalty,Debt\n01,Contoh Ani,5000,"-2,500"'));
+    await expect(page.getByTestId('import-problem')).toContainText('Rows with no tariff: 1,');
+    await checkScreen(page, 'import-problems-en');
+
+    await page.getByRole('combobox', { name: 'Tariff for rows that name none' }).selectOption('Sosial');
+    await expect(page.getByTestId('import-notice')).toContainText([
+      'not counted as debt',
+      'Contoh Ani gets Rp2.500 of credit',
+      'with no reading: 1.',
+    ]);
+    await checkScreen(page, 'import-preview-en');
+    await page.getByRole('button', { name: 'Import 1 customer' }).click();
+    await expect(shown(page, 'Import finished')).toBeVisible();
+    expect((await village.manager.call(listCustomers)).items).toMatchObject([
+      { tariffId: tariff.id, balance: -2500 },
+    ]);
+  });
 });

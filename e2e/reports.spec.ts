@@ -72,3 +72,26 @@ test("an officer's Dashboard shows the cash they took", async ({ page, village, 
   await expect(page.getByTestId('my-cash')).toContainText('Hari iniRp5.000Bulan iniRp25.000');
   await checkScreen(page, 'my-cash');
 });
+
+test.describe('in English on a wide screen', () => {
+  test.use({ locale: 'en-GB', viewport: { width: 1280, height: 900 } });
+
+  test("shows one day's cash, and exports it with commas", async ({ page, village, openAs }) => {
+    const customer = await village.addCustomer({ openingBalance: 2_000_000_000 });
+    await village.pay(customer.id, 1_234_567_000);
+    await openAs(village.manager, '/reports');
+    await expect(shown(page.getByRole('img', { name: /Bar chart/ }), '1.2 bn')).toBeVisible();
+    await checkScreen(page, 'reports-en');
+    await page.getByRole('radio', { name: 'Day' }).click();
+    await expect(page.getByTestId('cash-by-staff')).toContainText('Petugas Contoh1 paymentRp1.234.567.000');
+
+    await page.getByRole('button', { name: 'Export CSV' }).click();
+    const [download] = await Promise.all([
+      page.waitForEvent('download'),
+      page.getByRole('button', { name: 'Payments 25 Jan 2027' }).click(),
+    ]);
+    expect(await readFile(await download.path(), 'utf8')).toContain(
+      ',"=""0001""",Contoh 0001,Cash,1234567000,Petugas Contoh,',
+    );
+  });
+});

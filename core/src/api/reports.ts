@@ -12,7 +12,7 @@ const reportDay = day.regex(/^20/);
 /** Days in the utility's time zone, both included. */
 const span = z
   .object({ from: reportDay, to: reportDay, by: z.enum(['day', 'month']).default('day') })
-  .refine(({ from, to }) => from <= to, { path: ['to'], message: 'invalid' });
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'invalid' });
 export type ReportSpan = z.output<typeof span>;
 
 const Arrears = z.object({ oneMonth: z.int(), twoMonths: z.int(), threeOrMore: z.int(), total: z.int() });

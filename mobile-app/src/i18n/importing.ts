@@ -140,8 +140,7 @@ const notices = {
     'Tidak ada kolom nomor pelanggan, jadi nomor urut ini yang dipakai.',
     'There is no customer number column, so this running number is used.',
   ],
-  charge_noHeading: ['(tanpa judul)', '(no heading)'],
-  ignored: [
+  charge_ignored: [
     'Kolom ini tidak dihitung sebagai tunggakan. Kalau masih terutang, jumlahkan ke kolom Tunggakan.',
     'This column is not counted as debt. If it is still owed, add it into the Arrears column.',
   ],
@@ -187,6 +186,7 @@ export const importing = {
   totalDebt: ['Total tunggakan di berkas', 'Total debt in the file'],
   firstPeriod: ['Bulan pertama ditagih', 'First month billed'],
   columns: ['Kolom', 'Columns'],
+  noHeading: ['(tanpa judul)', '(no heading)'],
   ignored: ['Diabaikan', 'Ignored'],
   example: ['Contoh isi: {{example}}', 'For example: {{example}}'],
   check: ['Periksa dulu', 'Check these first'],

@@ -1,4 +1,4 @@
-import { listTariffs, type Tariff } from '@core/api/tariffs';
+import type { Tariff } from '@core/api/tariffs';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Tags from 'lucide-react-native/icons/tags';
@@ -7,17 +7,18 @@ import { useTranslation } from 'react-i18next';
 
 import { PreviewDetails } from '@/components/import/PreviewDetails';
 import { Button, Card, EmptyState, QueryView, Screen, Select, Text } from '@/components/ui';
-import { useApiQuery } from '@/hooks/useApiQuery';
+
 import { type Import, useImport } from '@/hooks/useImport';
+import { useTariffs } from '@/hooks/useTariffs';
 import { useLanguage } from '@/i18n/language';
 import { openSection } from '@/lib/open-section';
 import { shareImportTemplate } from '@/services/exports';
 
 export function ImportScreen(): ReactElement {
   const { t } = useTranslation();
-  const tariffs = useApiQuery(listTariffs, { query: { limit: 500 } });
-  const inUse = tariffs.data?.items.filter(({ active }) => active) ?? [];
-  const flow = useImport(inUse.length === 1 ? inUse[0].id : undefined);
+  const tariffs = useTariffs();
+  const inUse = tariffs.data?.filter(({ active }) => active) ?? [];
+  const flow = useImport(inUse.length === 1 ? inUse[0]?.id : undefined);
   const preview = flow.preview.data;
   const count = preview && 'created' in preview ? preview.created + preview.mended : 0;
 

@@ -27,6 +27,8 @@ import { useApiQuery, usePagedQuery } from '@/hooks/useApiQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
 import { useLanguage } from '@/i18n/language';
+import { joinFacts } from '@/lib/join-facts';
+import { customerName } from '@/lib/names';
 import { spanOf } from '@/lib/report-span';
 import { ApiError } from '@/services/api-error';
 import { shareReport } from '@/services/exports';
@@ -93,8 +95,8 @@ export function ReportsScreen(): ReactElement {
           renderItem={({ id, name, customerNo, address, arrears }) => (
             <ListRow
               testID="debtor"
-              title={name}
-              subtitle={[customerNo, address].filter(Boolean).join(' · ')}
+              title={customerName(t, { name })}
+              subtitle={joinFacts(customerNo, address)}
               trailing={<Text variant="strong">{formatRupiah(arrears[age])}</Text>}
               onPress={() => router.push(`/customers/${id}`)}
             />

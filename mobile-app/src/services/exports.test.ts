@@ -25,7 +25,7 @@ test("a phone writes last month's export to a file and hands it to the share she
   const bytes = new Uint8Array([0xef, 0xbb, 0xbf, 65]);
   const seen = answer(exportReport, () => rawReply(200, bytes.buffer));
   await shareReport('tagihan', 'bills', spanOf('month', '2028-03-31', 1), 'id');
-  expect(seen[0].query).toEqual({
+  expect(seen[0]?.query).toEqual({
     from: '2028-02-01',
     to: '2028-02-29',
     by: 'day',

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListRow, RowGroup } from '@/components/ui';
+import { joinFacts } from '@/lib/join-facts';
 
 const SHOWN_AT_FIRST = 8;
 
@@ -13,13 +14,11 @@ export function FindingList({ findings, testID }: FindingListProps): ReactElemen
   const { t } = useTranslation();
   const [isWhole, setWhole] = useState(false);
   const placeText = ({ sheet, row, column, letter }: ListPlace): string =>
-    [
+    joinFacts(
       sheet && t('importing.place.sheet', { sheet }),
-      row && t('importing.place.row', { row }),
+      row !== undefined && t('importing.place.row', { row }),
       letter && t('importing.place.column', { letter, column }),
-    ]
-      .filter(Boolean)
-      .join(' · ') || t('importing.place.file');
+    ) || t('importing.place.file');
   return (
     <>
       <RowGroup>

@@ -17,7 +17,7 @@ export function MoneyChart({ report: { series, billed, received } }: { report: R
     <Card>
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
         <Text variant="label" className="grow">
-          {t(series[0].when.length > 7 ? 'reports.chart.day' : 'reports.chart.month')}
+          {t(series.some(({ when }) => when.length > 7) ? 'reports.chart.day' : 'reports.chart.month')}
         </Text>
         <Key colour="bg-outline" label={t('reports.billed')} />
         <Key colour="bg-teal" label={t('reports.received')} />

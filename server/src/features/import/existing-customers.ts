@@ -26,9 +26,9 @@ export async function existingFinder(
     .select(['id', 'customerNo', 'name', 'whatsapp', 'address', 'meterNo', 'tariffId', 'status'])
     .select(['initialReading', 'meterDigits', 'openingBalance'])
     .select((eb) => {
-      const hasAny = (table: 'readings' | 'bills' | 'payments' | 'entries') =>
-        eb.exists(eb.selectFrom(table).select('customerId').whereRef('customerId', '=', 'customers.id'));
-      const histories = (['readings', 'bills', 'payments', 'entries'] as const).map(hasAny);
+      const histories = (['readings', 'bills', 'payments', 'entries'] as const).map((table) =>
+        eb.exists(eb.selectFrom(table).select('customerId').whereRef('customerId', '=', 'customers.id')),
+      );
       return eb.or([eb('erasedAt', 'is not', null), ...histories]).as('isSettled');
     })
     .where('customerKey', 'is not', null)

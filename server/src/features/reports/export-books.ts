@@ -1,6 +1,6 @@
 import { currentValue } from '@core/meter/meter';
 import { dayOf } from '@core/period';
-import type { Readable } from 'node:stream';
+import { PassThrough, type Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
 import { inTurns } from '../import/in-turns';
 import { toStanding } from '../ledger/standings';
@@ -180,7 +180,7 @@ export function booksZip(job: Export): Readable {
     ['entries', byCustomers(job, ENTRIES)],
   ];
   const zip = new ZipFile();
-  const output = zip.outputStream as Readable;
+  const output = zip.outputStream.pipe(new PassThrough());
   for (const [name, batches] of files) {
     zip.addReadStreamLazy(`${job.say(name)}.csv`, (open) => {
       // A failure must break the download: a zip that merely ends early would pass for the whole books.

@@ -11,7 +11,7 @@ import {
 } from '@core/api/reports';
 import { sum } from '@core/money';
 import { randomUUID } from 'node:crypto';
-import { text } from 'node:stream/consumers';
+import { buffer, text } from 'node:stream/consumers';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import yauzl from 'yauzl';
@@ -19,6 +19,8 @@ import { scopeOf } from '../../scope';
 import { openTestServer } from '../../testing/test-server';
 import { Village } from '../../testing/village';
 import { receivePayment } from '../payments/receive-payment';
+import { booksZip } from './export-books';
+import { startExport } from './export-tables';
 import { keepSampleBooks } from './sample-books';
 
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
@@ -186,3 +188,12 @@ test.each(['id', 'en'] as const)(
     ]);
   },
 );
+
+test('a failure part-way breaks the download of the books, so that a part cannot pass for the whole', async () => {
+  const { server, village } = await open();
+  const job = await startExport((await scopeOf(server.services, village.utilityId))!, 'id');
+  const staff = () => {
+    throw new Error('failed at the readings');
+  };
+  await expect(buffer(booksZip({ ...job, staff }))).rejects.toThrow('failed at the readings');
+});

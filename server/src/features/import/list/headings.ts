@@ -106,7 +106,7 @@ const RULES: [pattern: string, kind: Kind, rank: number, prefix?: string][] = [
   [`(${READING})?${START}(${READING})?(bulan|bln|bulanini|blnini)?`, 'earlierReading', 1],
   [`${READING}${END}(bulan|bln)lalu`, 'earlierReading', 1],
   [`(${READING})?${END}(${READING})?(bulan|bln|bulanini|blnini)?`, 'initialReading', 1],
-  [`${METER}`, 'meter', 1],
+  [METER, 'meter', 1],
   [`${READING}(bulan|bln)?`, 'initialReading', 1],
   // These count months or give a date; they are no sum of money.
   [
