@@ -19,6 +19,7 @@ jest.mock('react-native-passkeys', () => ({
   get: jest.fn(),
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual<Crypto>('node:crypto').randomUUID }));
+jest.mock('expo-file-system', () => jest.requireActual('./file-system'));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'id' }] }));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(() => Promise.resolve({ isConnected: true })),

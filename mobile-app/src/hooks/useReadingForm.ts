@@ -7,11 +7,16 @@ import { meterFor } from '@core/standing';
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { insistence } from '@/components/round/LowerValueChoice';
 import { errorText } from '@/lib/error-text';
 import { newId } from '@/lib/id';
 import { visitTo } from '@/services/round/device';
-import { draftReading, type Outlook, outlookOrRefusal, type ReadingEntry } from '@/services/round/drafts';
+import {
+  draftReading,
+  insistence,
+  type Outlook,
+  outlookOrRefusal,
+  type ReadingEntry,
+} from '@/services/round/drafts';
 import type { MeterPhoto } from '@/services/round/photo-limits';
 import type { Draft, ReadingItem } from '@/services/round/sync-item';
 

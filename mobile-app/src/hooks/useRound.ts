@@ -8,7 +8,7 @@ import type { Loadable } from '@/components/ui';
 import { ApiError } from '@/services/api-error';
 import { roundStore, syncNow } from '@/services/round/device';
 import { momentOf } from '@/services/round/moment';
-import type { RoundState } from '@/services/round/round';
+import type { RoundState } from '@/services/round/state';
 import type { SyncItem } from '@/services/round/sync-item';
 import { type CustomerFilter, inNameOrder, searchCustomers } from '@/services/round/tasks';
 import { now } from '@/services/server-store';

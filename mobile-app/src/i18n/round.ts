@@ -2,9 +2,7 @@ import type { Words } from './words';
 
 export const round = {
   lostPhotoNote: ['Foto tidak dapat dikirim dari HP.', 'The photo could not be sent from the phone.'],
-  erasedCustomer: ['Pelanggan yang sudah dihapus', 'A removed customer'],
   meterNo: ['Meter {{meterNo}}', 'Meter {{meterNo}}'],
-  customerNo: ['No. {{customerNo}}', 'No. {{customerNo}}'],
   notSynced: ['Belum terkirim', 'Not yet synced'],
   refused: ['Ditolak', 'Refused'],
   readMeter: ['Catat meter', 'Read meter'],
@@ -80,20 +78,13 @@ export const round = {
       'Sudah ada catatan bulan ini yang menunggu diperiksa. Catatan baru akan menggantikannya.',
       'A reading for this month is waiting for review. A new one replaces it.',
     ],
-    carried: [
-      'Termasuk {{value, whole}} m³ dari meter lama.',
-      'Includes {{value, whole}} m³ from the old meter.',
-    ],
     willWait: ['Akan diperiksa dulu sebelum ditagih', 'This will be checked before it is billed'],
-    rollover: ['Meter berputar kembali ke nol', 'The meter rolled over to zero'],
     askManager: [
       'Angkanya memang begitu: kirim ke pengelola',
       'It really shows this: send it to the manager',
     ],
     confirm: ['Konfirmasi', 'Confirm'],
     saveForReview: ['Simpan untuk diperiksa', 'Save for review'],
-    water: ['Air {{m3, whole}} m³ × {{price, rupiah}}', 'Water, {{m3, whole}} m³ × {{price, rupiah}}'],
-    adminFee: ['Biaya admin', 'Admin fee'],
     penalty: ['Denda', 'Penalty'],
     arrears: ['Tunggakan', 'Arrears'],
     paidAhead: ['Sudah dibayar', 'Already paid'],
@@ -123,7 +114,7 @@ export const round = {
     left: ['Sisa tagihan {{amount, rupiah}}', '{{amount, rupiah}} will remain'],
     tendered: ['Uang yang diserahkan (boleh kosong)', 'Cash handed over (optional)'],
     tenders: ['Pilihan uang', 'Usual sums'],
-    exact: ['Uang pas', 'Exact'],
+    exact: ['Pas', 'Exact'],
     short: [
       'Kurang {{amount, rupiah}} dari jumlah dibayar.',
       'This is {{amount, rupiah}} short of the amount paid.',

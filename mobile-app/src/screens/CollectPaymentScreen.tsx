@@ -2,7 +2,7 @@ import type { RoundCustomer } from '@core/api/round';
 import type { Period } from '@core/period';
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CollectForm } from '@/components/round/CollectForm';
@@ -23,7 +23,9 @@ type CollectProps = {
 
 function Collect({ customer: live, round }: CollectProps): ReactElement {
   const { t } = useTranslation();
-  const [customer, whileHeld] = useHeld(live);
+  // Held still while a QR may be showing: a refresh that brings its payment must not close it before the receipt.
+  const [qrisFor, setQrisFor] = useState<RoundCustomer | null>(null);
+  const [customer, whileHeld] = useHeld(qrisFor ?? live);
 
   const openReceipt = (id: string, change = 0): void =>
     router.replace({
@@ -37,8 +39,17 @@ function Collect({ customer: live, round }: CollectProps): ReactElement {
     openReceipt(draft.id, change);
   };
 
-  if (customer.balance > 0)
-    return <CollectForm customer={customer} onCash={takeCash} renderQris={() => null} />;
+  if (customer.balance > 0) {
+    return (
+      <CollectForm
+        customer={customer}
+        method={qrisFor ? 'qris' : 'cash'}
+        onMethod={(method) => setQrisFor(method === 'qris' ? live : null)}
+        onCash={takeCash}
+        onQrisPaid={openReceipt}
+      />
+    );
+  }
   return (
     <VisitScreen
       customer={customer}

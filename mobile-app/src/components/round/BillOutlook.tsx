@@ -21,11 +21,11 @@ export function BillOutlook({ bill }: { bill: BillPreview }): ReactElement {
       {lines.map(({ aboveM3, m3, pricePerM3, amount }) => (
         <KeyValue
           key={aboveM3}
-          label={t('round.read.water', { m3, price: pricePerM3 })}
+          label={t('tariffs.line', { m3, price: pricePerM3 })}
           value={formatRupiah(amount)}
         />
       ))}
-      <KeyValue label={t('round.read.adminFee')} value={formatRupiah(adminFee)} />
+      <KeyValue label={t('tariffs.adminFee')} value={formatRupiah(adminFee)} />
       {penaltyAmount > 0 && <KeyValue label={t('round.read.penalty')} value={formatRupiah(penaltyAmount)} />}
       {earlierBalance !== 0 && (
         <KeyValue

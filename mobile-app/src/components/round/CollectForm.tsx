@@ -1,11 +1,12 @@
 import { positiveRupiah, rupiah } from '@core/api/fields';
 import type { RoundCustomer } from '@core/api/round';
 import { formatRupiah } from '@core/money';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
+import { QrisPanel } from '@/components/channels/QrisPanel';
 import { Card, Divider, KeyValue, MoneyField, Pills, Submit, Text } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { useSession } from '@/hooks/useSession';
@@ -26,16 +27,26 @@ const Fields = z
 /** Until it is edited the amount is undefined, and follows the balance as the copy is refreshed. */
 type Values = { amount: number | null | undefined; tendered: number | null };
 
+type Method = 'cash' | 'qris';
+
 type CollectFormProps = {
   customer: RoundCustomer;
+  method: Method;
+  onMethod: (method: Method) => void;
   onCash: (amount: number, change: number) => Promise<void>;
-  renderQris: (amount: number) => ReactElement | null;
+  onQrisPaid: (paymentId: string) => void;
 };
 
-export function CollectForm({ customer, onCash, renderQris }: CollectFormProps): ReactElement {
+export function CollectForm({
+  customer,
+  method,
+  onMethod,
+  onCash,
+  onQrisPaid,
+}: CollectFormProps): ReactElement {
   const { t } = useTranslation();
   const { utility } = useSession();
-  const [method, setMethod] = useState<'cash' | 'qris'>('cash');
+
   const { balance, debts } = customer.standing.account;
   const amountOf = ({ amount }: Values): number | null => (amount === undefined ? balance : amount);
   const form = useForm({
@@ -79,10 +90,11 @@ export function CollectForm({ customer, onCash, renderQris }: CollectFormProps):
             label: t(`common.methods.${value}`),
           }))}
           value={method}
-          onChange={setMethod}
+          onChange={onMethod}
         />
       )}
       <MoneyField
+        large
         selectTextOnFocus
         label={t('round.collect.amount')}
         hint={amount && amount < balance ? t('round.collect.left', { amount: balance - amount }) : undefined}
@@ -90,7 +102,9 @@ export function CollectForm({ customer, onCash, renderQris }: CollectFormProps):
         onChange={(value) => form.set({ amount: value })}
         error={isTooMuch ? codeText('overpayment', { balance }) : form.errorAt('amount')}
       />
-      {amount !== null && method === 'qris' && renderQris(amount)}
+      {amount !== null && method === 'qris' && (
+        <QrisPanel customerId={customer.id} amount={amount} onPaid={onQrisPaid} />
+      )}
       {amount !== null && method === 'cash' && (
         <Tender
           amount={amount}

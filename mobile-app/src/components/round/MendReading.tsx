@@ -9,10 +9,10 @@ import { useForm } from '@/hooks/useForm';
 import { useTerms } from '@/hooks/useRound';
 import { useSession } from '@/hooks/useSession';
 import { currentRound } from '@/services/round/device';
-import { draftReading, entryOf, momentOfItem } from '@/services/round/drafts';
+import { draftReading, entryOf, insistence, momentOfItem } from '@/services/round/drafts';
 import { periodOfItem, type ReadingItem } from '@/services/round/sync-item';
 
-import { insistence, LowerValueChoice } from './LowerValueChoice';
+import { LowerValueChoice } from './LowerValueChoice';
 
 const Fields = z.object({ value: meterValue, note, insists: z.boolean() });
 
@@ -44,7 +44,7 @@ export function MendReading({ item, customer, onClose }: MendReadingProps): Reac
         {...form.field('value')}
       />
       {item.refusal?.code === 'negative_usage' && !item.confirms && (
-        <LowerValueChoice {...form.field('insists')} />
+        <LowerValueChoice meterDigits={customer.meterDigits} {...form.field('insists')} />
       )}
       <TextField
         label={t(item.hasPhoto ? 'round.read.note' : 'round.read.noteRequired')}

@@ -11,28 +11,28 @@ import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { Icon, IconButton, type IconShape, Notice, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { errorText } from '@/lib/error-text';
-import type { MeterPhoto, Picture } from '@/services/round/photo-limits';
+import type { MeterPhoto } from '@/services/round/photo-limits';
 import { pickPhoto } from '@/services/round/pick-photo';
 import { shrinkPhoto } from '@/services/round/shrink-photo';
+import { StorageError } from '@/services/storage-error';
 
 const SHUTTER_TRIES = 25;
 const SHUTTER_PAUSE_MS = 200;
 
 /** A camera says that it is ready before it has a frame, so a quick tap has to wait for one. */
-async function snap(camera: () => CameraView | null, triesLeft = SHUTTER_TRIES): Promise<Picture> {
+async function snap(camera: () => CameraView | null, triesLeft = SHUTTER_TRIES): Promise<MeterPhoto | null> {
   try {
     const picture = await camera()?.takePictureAsync({
       imageType: 'jpg',
       quality: 0.92,
       shutterSound: false,
     });
-    if (picture) return picture;
+    return picture ? await shrinkPhoto(picture) : null;
   } catch (error) {
-    if (triesLeft === 0) throw error;
+    if (triesLeft === 0 || error instanceof StorageError) throw error;
+    await new Promise((resume) => setTimeout(resume, SHUTTER_PAUSE_MS));
+    return snap(camera, triesLeft - 1);
   }
-  if (triesLeft === 0) throw new Error('The camera gave no picture');
-  await new Promise((resume) => setTimeout(resume, SHUTTER_PAUSE_MS));
-  return snap(camera, triesLeft - 1);
 }
 
 type SideButtonProps = { icon: IconShape; label: string; onPress: () => void };
@@ -79,7 +79,7 @@ export function MeterCamera({ isAllowed, onPhoto, onType, onUnavailable }: Meter
     if (isTaking.current) return;
     isTaking.current = true;
     setBusy(true);
-    await deliver(snap(() => camera.current).then(shrinkPhoto));
+    await deliver(snap(() => camera.current));
     isTaking.current = false;
     setBusy(false);
   };

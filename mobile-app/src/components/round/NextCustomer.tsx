@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Text } from '@/components/ui';
 import { useRoundCustomer } from '@/hooks/useRound';
 import { useNextCustomer } from '@/hooks/useTasks';
+import { joinFacts } from '@/lib/join-facts';
 import { openSection } from '@/lib/open-section';
 
 type NextCustomerProps = { afterId: string; period: Period; primary: boolean };
@@ -35,7 +36,7 @@ export function NextCustomer({ afterId, period, primary }: NextCustomerProps): R
         onPress={() => router.replace(`/read/${next.id}`)}
       />
       <Text variant="small" tone="slate" numberOfLines={1} className="text-center">
-        {[next.name, next.address].filter(Boolean).join(' · ')}
+        {joinFacts(next.name, next.address)}
       </Text>
     </>
   );

@@ -3,13 +3,13 @@ import type { Period } from '@core/period';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Notice, NumberField, Text, TextField } from '@/components/ui';
+import { ReadingFigures } from '@/components/readings/ReadingFigures';
+import { Card, Notice, NumberField, TextField } from '@/components/ui';
 import type { ReadingFormState } from '@/hooks/useReadingForm';
 import { pendingIn } from '@/services/round/tasks';
 
 import { BillOutlook } from './BillOutlook';
 import { LowerValueChoice } from './LowerValueChoice';
-import { UsageStrip } from './UsageStrip';
 
 type ReadingFieldsProps = {
   customer: RoundCustomer;
@@ -22,7 +22,7 @@ export function ReadingFields({ customer, period, hasPhoto, state }: ReadingFiel
   const { t } = useTranslation();
   const { form, outlook, previous, valueError, offersInsisting } = state;
   const reasons = outlook?.reviewReasons ?? [];
-  const carriedM3 = outlook?.usage.carriedM3 ?? 0;
+
   const isBelow = reasons.includes('below_previous');
   return (
     <>
@@ -35,17 +35,18 @@ export function ReadingFields({ customer, period, hasPhoto, state }: ReadingFiel
           {...form.field('value')}
           error={valueError}
         />
-        {offersInsisting && <LowerValueChoice {...form.field('insists')} />}
-        <UsageStrip
-          previous={outlook?.usage.previousValue ?? previous}
-          current={outlook ? (form.values.value ?? undefined) : undefined}
-          usageM3={isBelow ? undefined : outlook?.usage.usageM3}
-        />
-        {carriedM3 > 0 && (
-          <Text variant="small" tone="slate">
-            {t('round.read.carried', { value: carriedM3 })}
-          </Text>
+        {offersInsisting && (
+          <LowerValueChoice meterDigits={customer.meterDigits} {...form.field('insists')} />
         )}
+        <ReadingFigures
+          reading={{
+            previousValue: outlook?.usage.previousValue ?? previous,
+            carriedM3: outlook?.usage.carriedM3 ?? 0,
+            rollover: false,
+            value: outlook && form.values.value,
+            usageM3: outlook && !isBelow ? outlook.usage.usageM3 : null,
+          }}
+        />
         {!hasPhoto && (
           <TextField
             label={t('round.read.noteRequired')}

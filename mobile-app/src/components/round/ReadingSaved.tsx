@@ -9,6 +9,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ReadingFigures } from '@/components/readings/ReadingFigures';
 import { Button, Card, IconDisc, Text } from '@/components/ui';
 import { useHeld } from '@/hooks/useHeld';
 import { useRoundState, useTerms } from '@/hooks/useRound';
@@ -19,8 +20,9 @@ import { type Draft, periodOfItem, type ReadingItem } from '@/services/round/syn
 import { pendingIn } from '@/services/round/tasks';
 
 import { AfterReading } from './AfterReading';
+import { BillSending } from './BillSending';
 import { SettleReading } from './SettleReading';
-import { UsageStrip } from './UsageStrip';
+
 import { VisitScreen } from './VisitScreen';
 
 const LOOKS = {
@@ -86,12 +88,16 @@ export function ReadingSaved({
           <Text tone="slate" className="text-center">
             {details.filter(Boolean).join(' ')}
           </Text>
+          {outcome === 'billed' && <BillSending customerId={customer.id} period={period} />}
         </View>
         {!(outlook instanceof Refusal) && !canSettle && (
-          <UsageStrip
-            previous={outlook.usage.previousValue}
-            current={item.payload.value}
-            usageM3={item.payload.askManager ? undefined : outlook.usage.usageM3}
+          <ReadingFigures
+            reading={{
+              ...outlook.usage,
+              value: item.payload.value,
+              rollover: item.payload.rollover ?? false,
+              usageM3: item.payload.askManager ? null : outlook.usage.usageM3,
+            }}
           />
         )}
         {isBilled && (

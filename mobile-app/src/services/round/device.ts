@@ -13,7 +13,8 @@ import type { Visit } from './drafts';
 import { files } from './files';
 import { momentOf } from './moment';
 import type { Account, Ports } from './ports';
-import { Round, type RoundState, UNLOADED } from './round';
+import { Round } from './round';
+import { type RoundState, UNLOADED } from './state';
 import { tabs } from './tabs';
 
 /** The signed-in account's round. Screens read it through the hooks in `useRound`. */

@@ -24,6 +24,14 @@ export type ReadingEntry = {
   photo?: { photoKey?: string; ocrValue?: number | null; ocrConfidence?: number | null } | null;
 };
 
+/** What insisting on a value below the previous one means: a manager marks a rollover, an officer asks one. */
+export function insistence(
+  isManager: boolean,
+  insists: boolean,
+): Pick<ReadingEntry, 'rollover' | 'askManager'> {
+  return { rollover: insists && isManager, askManager: insists && !isManager };
+}
+
 export type Outlook = { usage: Usage; reviewReasons: ReviewReason[]; bill: BillPreview };
 
 /** What saving would do, by the server's own rules. Throws the `Refusal` that the server would answer with. */

@@ -1,44 +1,18 @@
-import type { RoundCustomer } from '@core/api/round';
-
 import { ApiError } from '../api-error';
 import { StorageError } from '../storage-error';
 import type { UploadFile } from '../upload-part';
 import { type Copy, fetchCopy, readCopy, removeCopy, writeCopy } from './copy';
+import { followErasures } from './erasures';
 import { ItemStore } from './item-store';
-import { type Ports, removeFiles } from './ports';
+import type { Ports } from './ports';
 import { Sender } from './sender';
-import { type CashItem, type Draft, ITEM_VERSION, periodOfItem, photoName, photoPrefix } from './sync-item';
+import { type RoundState, UNLOADED } from './state';
+import { type CashItem, type Draft, ITEM_VERSION, periodOfItem, photoName } from './sync-item';
 import { type ReadingItem, SyncItem } from './sync-item';
 import { withQueue } from './with-queue';
 
 const FIRST_RETRY_MS = 2000;
 const LONGEST_PAUSE_MS = 60_000;
-
-export type RoundState = {
-  isLoaded: boolean;
-  copy: Copy | null;
-  /** The copy's customers, with the queue counted. */
-  customers: ReadonlyMap<string, RoundCustomer>;
-  /** What this account may see and the server does not have yet, oldest first. */
-  waiting: SyncItem[];
-  /** The cash seen since the app opened, sent or not, so that a receipt on screen outlives its item. */
-  cash: ReadonlyMap<string, CashItem>;
-  unreadableCount: number;
-  isSyncing: boolean;
-  /** Why the last sync did not finish. */
-  failure: unknown;
-};
-
-export const UNLOADED: RoundState = {
-  isLoaded: false,
-  copy: null,
-  customers: new Map(),
-  waiting: [],
-  cash: new Map(),
-  unreadableCount: 0,
-  isSyncing: false,
-  failure: null,
-};
 
 /** One signed-in account's round on this device: its copy of the customers, and its queue. */
 export class Round {
@@ -51,6 +25,7 @@ export class Round {
   private nextSync: Promise<void> | null = null;
   private failuresInRow = 0;
   private isStopped = false;
+  private isClosed = false;
   private cancelTimer?: () => void;
   private readonly stopListening: () => void;
 
@@ -122,6 +97,7 @@ export class Round {
   /** Residents' details leave the device with the session. The queue stays for its owner. */
   close(): Promise<void> {
     this.stop();
+    this.isClosed = true;
     return removeCopy(this.ports.files);
   }
 
@@ -173,41 +149,39 @@ export class Round {
   }
 
   private async exchange(): Promise<unknown> {
-    const { files, account, tabs, onSent } = this.ports;
     await this.store.load();
     const unsent = this.visibleItems().filter((item) => !item.isSent);
+    // A photo that has waited may have been erased meanwhile, and must not be sent before that is known.
+    const hasOldPhotos = unsent.some(
+      (item) => item.kind === 'reading' && item.hasPhoto && !item.refusal && !this.sender.isWatched(item),
+    );
+    if (hasOldPhotos) await this.refresh().catch(() => undefined);
     const failure = await this.sender.sendAll(unsent, () => this.isStopped);
-    if (unsent.some(({ id }) => this.store.get(id)?.isSent)) onSent();
-
-    // Changes are fetched against what is stored, which another tab may have moved on.
-    const stored = await readCopy(files, account.utilityId, this.copy);
-    const counted = this.utilityItems().filter((item) => item.isSent);
-    const refreshed = await fetchCopy(this.ports.call, stored);
-    if (this.isStopped) return failure;
-    this.copy = refreshed.copy;
-    await this.erase(refreshed.erasedIds);
-    try {
-      await writeCopy(files, refreshed);
-    } catch (error) {
-      // What is stored still has the details of anyone just erased.
-      if (refreshed.erasedIds.size > 0) await removeCopy(files);
-      throw new StorageError('copy not stored', { cause: error });
-    } finally {
-      if (this.isStopped) await removeCopy(files);
-    }
-    for (const item of counted) await this.store.remove(item);
-    tabs.announceChange();
+    if (unsent.some(({ id }) => this.store.get(id)?.isSent)) this.ports.onSent();
+    await this.refresh();
     return failure;
   }
 
-  /** An erased customer's readings go, with their notes and photos. Their cash stays. */
-  private async erase(customerIds: Set<string>): Promise<void> {
-    if (customerIds.size === 0) return;
-    for (const item of this.utilityItems()) {
-      if (item.kind === 'reading' && customerIds.has(item.payload.customerId)) await this.store.remove(item);
+  private async refresh(): Promise<void> {
+    const { files, account, tabs, call } = this.ports;
+    // Changes are fetched against what is stored, which another tab may have moved on.
+    const stored = await readCopy(files, account.utilityId, this.copy);
+    const counted = this.utilityItems().filter((item) => item.isSent);
+    const refreshed = await fetchCopy(call, stored);
+    if (this.isStopped) return;
+    this.copy = refreshed.copy;
+    await followErasures(this.store, files, refreshed);
+    try {
+      await writeCopy(files, refreshed);
+    } catch (error) {
+      // What is stored may still have the details of someone who has just been erased.
+      if (refreshed.erasedIds.size > 0) await removeCopy(files);
+      throw new StorageError('copy not stored', { cause: error });
+    } finally {
+      if (this.isClosed) await removeCopy(files);
     }
-    const prefixes = [...customerIds].map(photoPrefix);
-    await removeFiles(this.ports.files, (name) => prefixes.some((prefix) => name.startsWith(prefix)));
+    for (const item of counted) await this.store.remove(item);
+    tabs.announceChange();
   }
 
   /** Items are read first: one that has left the queue is in the copy by then, so it is never missed in both. */

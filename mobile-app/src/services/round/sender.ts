@@ -38,6 +38,10 @@ export class Sender {
     await verdict.finally(cancelWait);
   }
 
+  isWatched({ id }: SyncItem): boolean {
+    return this.watchers.has(id);
+  }
+
   /** Tries each item once. Returns what kept some of them waiting, or null. */
   async sendAll(items: readonly SyncItem[], isStopped: () => boolean): Promise<unknown> {
     const stuckCustomers = new Set<string>();
@@ -74,7 +78,7 @@ export class Sender {
   private async attempt(item: SyncItem): Promise<unknown> {
     const attempts = item.attempts + 1;
     try {
-      await sendItem(this.ports, this.store, item, () => !this.watchers.has(item.id));
+      await sendItem(this.ports, this.store, item, () => !this.isWatched(item));
       this.takeWatcher(item.id)?.goOn();
     } catch (error) {
       if (!isRefusal(error)) {

@@ -15,12 +15,20 @@ function refusalOf({ file, width }: Picture): Refusal {
   return new Refusal(width > 0 ? 'image_damaged' : 'not_an_image');
 }
 
+/** A browser's camera starts with frames of pure black, which no sensor gives. */
+function isBlank(bitmap: ImageBitmap): boolean {
+  const context = document.createElement('canvas').getContext('2d');
+  context?.drawImage(bitmap, 0, 0, 16, 16);
+  return context?.getImageData(0, 0, 16, 16).data.every((level, at) => level === 0 || at % 4 === 3) ?? false;
+}
+
 export async function shrinkPhoto(picture: Picture): Promise<MeterPhoto> {
   if (picture.file) URL.revokeObjectURL(picture.uri);
   assertWithinLimits(picture);
   const bitmap = await decode(picture).catch(() => {
     throw refusalOf(picture);
   });
+  if (!picture.file && isBlank(bitmap)) throw new Refusal('image_damaged');
   return smallEnough(bitmap, async (size, quality) => {
     const canvas = Object.assign(document.createElement('canvas'), size);
     const context = canvas.getContext('2d');

@@ -28,6 +28,15 @@ async function receiptsByCustomer(
   return receipts;
 }
 
+async function lastErasures({ db }: View): Promise<Map<string, string>> {
+  const erasures = await db
+    .selectFrom('erasures')
+    .select(['subjectId', 'erasedAt'])
+    .orderBy('erasedAt')
+    .execute();
+  return new Map(erasures.map(({ subjectId, erasedAt }) => [subjectId, erasedAt]));
+}
+
 async function newMark(tx: Tx): Promise<string> {
   const id = v7();
   await tx.db.deleteFrom('roundMarks').where('createdAt', '<', addDays(tx.today, -MARK_DAYS)).execute();
@@ -61,6 +70,7 @@ async function pageAfter(tx: Tx, after: Position, limit: number): Promise<Omit<C
     tx,
     rows.map(({ id }) => id),
   );
+  const wipes = await lastErasures(tx);
   const items: RoundEntry[] = [];
   const removed: string[] = [];
   for (const row of rows) {
@@ -71,6 +81,7 @@ async function pageAfter(tx: Tx, after: Position, limit: number): Promise<Omit<C
         ...row,
         standing: toStanding(row.account, row.state),
         receipts: receipts.get(row.id) ?? [],
+        wipedAt: wipes.get(row.id) ?? null,
       });
   }
   const last = rows.length === limit ? rows.at(-1) : undefined;
