@@ -60,9 +60,9 @@ export const getSlips = endpoint({
   method: 'GET',
   path: '/slips',
   access: 'staff',
-  summary: "A page to print: a month's unsent, unpaid bills as slips, in address order",
+  summary: "An HTML page to print: a month's unsent, unpaid bills as slips, in address order",
   query: z.object({ period }),
-  produces: 'text/html; charset=utf-8',
+  response: z.object({ count: z.int(), page: z.string() }),
 });
 
 /** A `+` typed straight into a query arrives as a space. */

@@ -115,7 +115,7 @@ describe('slips', () => {
     const paid = await village.addCustomer({ name: 'Contoh Lunas', whatsapp: '' });
     await village.setClock('2027-02-01');
     await village.pay(paid.id, 5000);
-    const page = (await village.manager.attempt(getSlips, { query: { period: '2027-01' } })).bytes.toString();
+    const { page } = await village.manager.call(getSlips, { query: { period: '2027-01' } });
     expect([...page.matchAll(/<h2>(.*?)<\/h2>/g)].map(([, name]) => name)).toEqual([
       'Contoh Dekat (0003)',
       'Contoh &#60;b&#62;Jauh (0002)',

@@ -19,7 +19,10 @@ h2{font-size:14px}
 .figure{font-size:22px;font-weight:700}`;
 
 /** A month's unpaid bills that no message has carried, in the order an officer walks. */
-export async function slipsOf({ db, utility }: View, period: Period): Promise<string> {
+export async function slipsOf(
+  { db, utility }: View,
+  period: Period,
+): Promise<{ count: number; page: string }> {
   const rows = await db
     .selectFrom('bills')
     .innerJoin('customers', 'customers.id', 'bills.customerId')
@@ -50,5 +53,8 @@ export async function slipsOf({ db, utility }: View, period: Period): Promise<st
     </article>`;
   });
   const title = `Slip tagihan ${formatPeriod(period, 'id')}`;
-  return documentOf({ title, style: SLIP_STYLE, body: html`<main>${slips}</main>` });
+  return {
+    count: slips.length,
+    page: documentOf({ title, style: SLIP_STYLE, body: html`<main>${slips}</main>` }),
+  };
 }
