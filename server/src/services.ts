@@ -41,23 +41,23 @@ export interface StandIns {
 
 type Gateways = Pick<Services, keyof StandIns>;
 
-function realGateways(settings: Settings): Gateways {
+function realGateways(settings: Settings, ocr: MeterReader): Gateways {
   return {
     clock: systemClock,
     mailer: settings.SMTP_URL ? smtpMailer(settings.SMTP_URL, settings.MAIL_FROM) : null,
     whatsapp: new CloudApiWhatsApp({ baseUrl: settings.WHATSAPP_BASE_URL }),
     qris: new SnapQris(settings.QRIS_PROVIDERS, systemClock),
-    ocr: createMeterReader(),
+    ocr,
   };
 }
 
-function fakeGateways(): StandIns {
+function fakeGateways(ocr: MeterReader): StandIns {
   return {
     clock: new SettableClock(),
     mailer: new FakeMailer(),
     whatsapp: new FakeWhatsApp(),
     qris: new FakeQris(),
-    ocr: new ScriptedReader(createMeterReader()),
+    ocr: new ScriptedReader(ocr),
   };
 }
 
@@ -65,14 +65,15 @@ function fakeGateways(): StandIns {
 export async function openServices(settings: Settings): Promise<Services> {
   const log = openLog(settings);
   const storage = await openStorage(settings, (err) => log.error({ err }));
-  const standIns = settings.STAND_INS ? fakeGateways() : null;
+  const reader = createMeterReader({ onFailure: (err) => log.error({ err }, 'A photo could not be read') });
+  const standIns = settings.STAND_INS ? fakeGateways(reader) : null;
   return {
     settings,
     log,
     ...storage,
     jobs: new Jobs(log),
     standIns,
-    ...(standIns ?? realGateways(settings)),
+    ...(standIns ?? realGateways(settings, reader)),
   };
 }
 

@@ -31,12 +31,15 @@ class Counter:
         return (self.window.x + self.pitch * (index + 0.5), self.window.centre[1])
 
 
-def _raised_plate(picture: Pixels, opening: Box, pitch: int, dial: Colour) -> None:
+def _raised_plate(picture: Pixels, opening: Box, pitch: int, dial: Colour) -> Colour:
+    if chance(0.12):
+        dial = pick((colours.red(), colours.blue(), grey(10, 70), colours.brass()))
     side, above, below = pitch * between(0.2, 0.9), pitch * between(0.15, 1.3), pitch * between(0.15, 0.7)
     plate = Box(opening.x - side, opening.y - above, opening.width + 2 * side, opening.height + above + below)
     radius = pitch * between(0, 0.4)
     rounded(picture, plate.grown(whole(1, 3)), shade(dial, between(0.4, 0.9)), radius)
     rounded(picture, plate, shade(dial, between(0.85, 1.1)), radius)
+    return dial
 
 
 def _frame(picture: Pixels, opening: Box, black_width: int, style: WheelStyle, dial: Colour) -> tuple[Box, Colour]:
@@ -88,7 +91,7 @@ def draw_counter(picture: Pixels, centre: Point, pitch: int, wheels: list[Wheel]
     has_red = black_width < width
 
     if chance(0.35):
-        _raised_plate(picture, opening, pitch, dial)
+        dial = _raised_plate(picture, opening, pitch, dial)
     outer, surround = _frame(picture, opening, black_width, style, dial)
     red_frame = has_red and (style.needs_red_frame or chance(0.15))
     if red_frame:

@@ -100,6 +100,7 @@ def _furnish(subject: Subject, layout: DialLayout, pointer_dials: int, lines: in
     for draw, radius in parts:
         if centre := layout.claim(2 * radius, 2 * radius):
             draw(subject.picture, centre, radius)
+            subject.print_boxes.append(Box.around(centre, 2 * radius, radius * between(0.4, 0.9)))
     if chance(0.4):
         _print_anywhere(subject, layout, bar_code())
     for index in range(lines):

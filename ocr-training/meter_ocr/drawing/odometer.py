@@ -25,7 +25,7 @@ def resting(black: str, red: str = "") -> list[Wheel]:
 
 def any_wheel_counts() -> tuple[int, int]:
     return weighted(
-        *((7, (5, 3)), (6, (5, 0)), (3, (4, 0)), (1, (4, 1)), (2, (4, 2)), (2, (4, 3)), (1.5, (4, 4))),
+        *((9, (5, 3)), (5, (5, 0)), (3, (4, 0)), (1, (4, 1)), (2, (4, 2)), (2, (4, 3)), (1.5, (4, 4))),
         *((1, (5, 1)), (1.5, (5, 2)), (0.5, (5, 4)), (1, (6, 0)), (0.5, (6, 1)), (1, (6, 2)), (0.3, (6, 3))),
     )
 
@@ -33,7 +33,7 @@ def any_wheel_counts() -> tuple[int, int]:
 def any_wheels() -> list[Wheel]:
     """A random reading. Carries are far commoner than in life, because they are the hard case."""
     black, red = any_wheel_counts()
-    used = min(black, weighted((1, 1), (2, 2), (4, 3), (2.5, 4), (2, 6)))
+    used = min(black, weighted((0.25, 0), (1, 1), (2, 2), (4, 3), (2.5, 4), (2, 6)))
     digits = [0] * (black - used) + [whole(0, 9) for _ in range(used + red)]
     turning_point = TURNING_POINT_WITH_RED if red else TURNING_POINT
     roll = between(0, 1) if chance(0.8 if red else 0.55) else 0.0

@@ -68,7 +68,7 @@ def _shoot(subject: Subject, framing: Pixels) -> Strip:
         subject.picture, np.diag([2, 2, 1.0]) @ framing, size, borderMode=cv2.BORDER_REPLICATE
     )
     crop = resized(doubled, STRIP_WIDTH, STRIP_HEIGHT)
-    return Strip(photograph(from_afar(crop) if chance(0.15) else crop, softness=0.8))
+    return Strip(photograph(from_afar(crop), softness=0.45) if chance(0.14) else photograph(crop, softness=0.72))
 
 
 def _label_geometry(strip: Strip, window: Box, framing: Pixels) -> None:
@@ -116,21 +116,27 @@ def _aim(counter: Counter, hidden: list[float]) -> Box:
     if hidden and chance(0.5):
         skip_first, skip_last = (counter.pitch * (hidden[end] > 0.6) for end in (0, -1))
         return Box(window.x + skip_first, window.y, window.width - skip_first - skip_last, window.height)
+    if chance(0.06):
+        # It may also stop short, at a glint or where the colour changes.
+        missed = window.width * between(0.1, 0.4)
+        return Box(window.x + missed * chance(0.4), window.y, window.width - missed, window.height)
     return window
 
 
 def draw_strip(subject: Subject) -> Strip:
     counter = subject.counter
-    if counter is None or chance(0.06):
+    if counter is None or chance(0.075):
         anywhere = Box.around((between(150, 490), between(150, 490)), between(120, 300), between(30, 70))
         box = pick(subject.print_boxes) if subject.print_boxes and chance(0.85) else anywhere
         if counter is None or abs(box.centre[1] - counter.window.centre[1]) > 0.75 * counter.window.height:
             box = Box.around(box.centre, max(60, box.width), box.height)
             return _shoot(subject, _framing(box, upside_down=chance(0.25)))
-    upside_down = chance(0.075)
+    upside_down = chance(0.06)
     framing = _framing(_aim(counter, subject.hidden), upside_down)
     strip = _shoot(subject, framing)
     _label_geometry(strip, counter.window, framing)
     if not upside_down:
         _label_wheels(strip, counter, subject.hidden, framing)
+    elif not any(wheel.digit or wheel.red for wheel in counter.wheels):
+        strip.text, strip.whole = None, UNLABELLED  # A new meter's zeros read the same either way up.
     return strip

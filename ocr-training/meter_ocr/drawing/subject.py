@@ -19,4 +19,4 @@ class Subject:
     hidden: list[float] = field(default_factory=list)
     """For each wheel, the share of it that is covered; empty when nothing lies on the glass."""
     print_boxes: list[Box] = field(default_factory=list)
-    """Lines of print that could be mistaken for a counter."""
+    """Print and fittings that could be mistaken for a counter."""

@@ -8,7 +8,7 @@ import numpy as np
 from . import colours
 from .canvas import Box, Pixels, filled, line, noise, rectangle, resized, unit, wash
 from .colours import Colour, blend, grey, shade
-from .dice import between, chance, normal, pick, sign, weighted, whole
+from .dice import between, chance, normal, pick, weighted, whole
 from .fonts import DIGIT_HEIGHT, ZERO_WIDTH, any_typeface
 from .odometer import Wheel
 
@@ -40,34 +40,52 @@ class WheelStyle:
     glyphs: list[Pixels]
 
 
+def _reshaped(glyph: Pixels) -> Pixels:
+    """Moves a digit's waist and squares or pinches its curves, as makers who cut their own digits do."""
+
+    def warp(size: int, shift: float, swell: float) -> Pixels:
+        along = np.linspace(0, np.pi, size)
+        return np.arange(size) + size * (shift * np.sin(along) + swell * np.sin(2 * along))
+
+    height, width = glyph.shape
+    columns, rows = np.meshgrid(warp(width, 0, normal(0, 0.025)), warp(height, normal(0, 0.04), normal(0, 0.015)))
+    return cv2.remap(glyph, columns.astype(np.float32), rows.astype(np.float32), cv2.INTER_LINEAR)
+
+
 def _any_glyphs(thin: bool) -> list[Pixels]:
     """Ten digits, some borrowed from other typefaces, at a random stroke weight."""
     typeface = any_typeface()
-    glyphs = [
-        (any_typeface() if chance(0.25 if value == 1 else 0.06) else typeface).digit(value) for value in range(10)
-    ]
-    if chance(0.07):
+    glyphs = [(any_typeface() if chance(0.25 if value == 1 else 0.1) else typeface).digit(value) for value in range(10)]
+    if chance(0.5):
+        glyphs = [_reshaped(glyph) for glyph in glyphs]
+    if chance(0.08):
         glyphs[1] = np.ones((DIGIT_HEIGHT, whole(5, 9)), np.float32)
     glyphs = [np.pad(glyph, GLYPH_MARGIN) for glyph in glyphs]
     inked, pen = float(glyphs[0].mean()), np.ones((3, 3), np.uint8)
     if inked > 0.26 and chance(0.6 if thin else 0.35):
-        return [cv2.erode(glyph, pen) for glyph in glyphs]
+        return [cv2.erode(glyph, pen, iterations=1 + (inked > 0.4 and chance(0.5))) for glyph in glyphs]
     if inked < 0.34 and chance(0.3):
         return [cv2.dilate(glyph, pen) for glyph in glyphs]
     return glyphs
 
 
 def any_style(pitch: int, dial: Colour) -> WheelStyle:
-    digit_height = pitch * (between(0.6, 1.05) if chance(0.7) else between(0.95, 1.35))
-    digit_width = min(pitch * 0.75, digit_height * between(0.36, 0.76))
-    dark = chance(0.26)
-    light_ground = shade(dial, between(0.6, 1.08)) if chance(0.7) else grey(180, 255)
-    black = Paint(grey(5, 65), grey(125, 255)) if dark else Paint(light_ground, grey(0, 85))
+    digit_height = pitch * (between(0.55, 1.05) if chance(0.7) else between(0.95, 1.35))
+    dark = chance(0.3)
+    slender = chance(0.45 if dark else 0.15)
+    digit_width = min(pitch * 0.75, digit_height * (between(0.3, 0.48) if slender else between(0.4, 0.76)))
+    light_ground = shade(dial, between(0.5, 1.08)) if chance(0.7) else grey(180, 255)
+    black = (
+        Paint(grey(5, 65), grey(125, 255))
+        if dark
+        else Paint(light_ground, grey(0, 85 if sum(light_ground) > 420 else 45))
+    )
     accent = shade(colours.red(), between(0.45, 0.9)) if chance(0.4 if dark else 0.22) else colours.red()
     faded = blend(accent, black.ground, between(0.1, 0.5)) if chance(0.18) else accent
     red = weighted(
         (2 if dark else 7, Paint(black.ground, faded)),
         (4 if dark else 2, Paint(accent, grey(190, 255))),
+        (0 if dark else 0.6, Paint(blend(accent, black.ground, between(0, 0.4)), black.figure)),
         (1.2 if dark else 0, Paint(grey(190, 250), accent)),
         (0.2 if dark else 0.8, black),
     )
@@ -119,9 +137,9 @@ def _print_digits(drum: Pixels, wheel: Wheel, style: WheelStyle, offset: tuple[f
 def _drums(wheels: list[Wheel], style: WheelStyle) -> list[Pixels]:
     height, width, digit = style.window_height, int(style.pitch - style.gap), style.digit_height
     sag, wobble = normal(0, 0.07 if chance(0.7) else 0.17) * digit, pick((0.01, 0.03, 0.06, 0.11)) * digit
-    sag_limit = max(0.22 * digit, min(0.36 * digit, (height - digit) / 2 + 0.08 * digit))
-    parallax, fan = normal(0, 0.055) * style.pitch, normal(0, 0.05) * style.pitch
-    side_limit = (width - style.digit_width) / 2 + 2.5
+    sag_limit = min(0.38 * digit, (height - digit) / 2 + 0.2 * digit)
+    parallax, fan = normal(0, 0.07) * style.pitch, normal(0, 0.05) * style.pitch
+    side_limit = (width - style.digit_width) / 2 + max(2.5, 0.2 * style.digit_width)
     edge = width * chance(0.5)
     edge_shadow, shadow_width = between(0.2, 0.9) if chance(0.6) else 1, style.pitch * between(0.06, 0.32)
     tooth_step = digit * between(0.25, 0.7) if chance(0.4) else 0
@@ -160,6 +178,17 @@ def _age(window: Pixels) -> None:
         wash(window, film, pick((colours.dirt(), grey(20, 200))))
 
 
+def _glints(window: Pixels, slot: Box, row: float) -> None:
+    """A flash catches every drum at the same height: sharply on its rims, softly across its face."""
+    for side in (-1, 1):
+        if chance(0.45):
+            x, reach = slot.centre[0] + side * slot.width / 2 + normal(0, 1), between(0.05, 0.3) * slot.height
+            line(window, (x, row - reach), (x, row + reach), grey(110, 255), whole(1, 3))
+    if chance(0.3):
+        sheen = np.outer(np.hanning(int(slot.height * between(0.2, 0.6))), np.hanning(int(slot.width)))
+        wash(window, sheen * between(0.2, 0.7), grey(170, 255), (normal(slot.x, 5), row - len(sheen) / 2))
+
+
 def paint_wheels(wheels: list[Wheel], style: WheelStyle, surround: Colour, red_frame: bool) -> Pixels:
     height, pitch, ground = style.window_height, style.pitch, style.black.ground
     gap_colour = pick(
@@ -169,7 +198,7 @@ def paint_wheels(wheels: list[Wheel], style: WheelStyle, surround: Colour, red_f
         gap_colour = surround
     window = filled(height, pitch * len(wheels), grey(0, 60) if style.dark and chance(0.4) else gap_colour)
     outlined = style.separate_windows and chance(0.35)
-    glint_row = between(0.1, 0.9) * height if chance(0.5 if style.dark else 0.2) else None
+    glint_row = between(0.1, 0.9) * height if chance(0.6 if style.dark else 0.22) else None
     for index, (wheel, drum) in enumerate(zip(wheels, _drums(wheels, style), strict=True)):
         slot = Box(int(index * pitch + style.gap / 2), 0, drum.shape[1], height - 1)
         if wheel.red and red_frame and style.separate_windows:
@@ -177,9 +206,8 @@ def paint_wheels(wheels: list[Wheel], style: WheelStyle, surround: Colour, red_f
         window[:, int(slot.x) : int(slot.right)] = drum
         if outlined:
             rectangle(window, slot, shade(surround, 0.35), 1)
-        if glint_row is not None and chance(0.7):
-            x, reach = slot.centre[0] + sign() * slot.width / 2 + normal(0, 1), between(0.05, 0.3) * height
-            line(window, (x, glint_row - reach), (x, glint_row + reach), grey(110, 255), whole(1, 3))
+        if glint_row is not None:
+            _glints(window, slot, glint_row)
     if not style.separate_windows and chance(0.5):
         rectangle(window, Box(0, 0, window.shape[1] - 1, height - 1), grey(0, 120), whole(1, 3))
     black_count = sum(not wheel.red for wheel in wheels)

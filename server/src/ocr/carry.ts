@@ -1,10 +1,13 @@
 import { redShare, type Spelling } from './spell-wheels';
 import type { Column } from './strip';
 
-/** The wheels settled so far, from the right, and what the leftmost of them is doing to its neighbour. */
-interface Settled {
+export interface Possibility {
   value: number;
   probability: number;
+}
+
+/** The wheels settled so far, from the right, and what the leftmost of them is doing to its neighbour. */
+interface Settled extends Possibility {
   /** The chance that it is read as a 9 on its way out, so that its neighbour has not turned yet. */
   aboutToCarry: number;
   /** The chance that it is read as a 0 on its way in, so that its neighbour has turned. */
@@ -44,7 +47,7 @@ function settle(driver: Settled, seen: number, column: Column, place: number): S
  * The values that a spelling can stand for. Wheels that roll together must be read on the same side of
  * the turn: half-way from 39 to 40 may be read as either, and never as 49 or 30.
  */
-export function respectCarry(spelling: Spelling): { value: number; probability: number }[] {
+export function respectCarry(spelling: Spelling): Possibility[] {
   let options: Settled[] = [{ value: 0, probability: spelling.probability, ...drivenBy(spelling.firstRed) }];
   [...spelling.black].reverse().forEach(({ digit, column }, place) => {
     options = options.flatMap((driver) => settle(driver, digit, column, place));

@@ -20,6 +20,7 @@ const CLEAR_MARK = 0.4;
 const FAINT_MARK = 0.1;
 const FEWEST_CELLS = 10;
 const AMPLE_CELLS = 40;
+const PLAUSIBLE_SHARE = 0.35;
 const MOST_CANDIDATES = 4;
 
 /** Groups of touching cells that are marked above the threshold. */
@@ -96,10 +97,13 @@ export async function findWindows(finder: Finder, pyramid: Pyramid): Promise<Can
   for (const longerSide of LOOKS) found.push(...(await look(finder, pyramid, longerSide)));
   found.sort((a, b) => b.strength - a.strength);
 
-  // The best one elsewhere is always tried, or several sightings of one meter could hide a second meter.
   const [best] = found;
-  const elsewhere = found.filter((other) => best && apart(best.box, other.box));
-  return distinct([...found.slice(0, 1), ...elsewhere.slice(0, 1), ...found]).slice(0, MOST_CANDIDATES);
+  if (!best) return [];
+
+  // The best one elsewhere is always tried, or several sightings of one meter could hide a second meter.
+  const plausible = found.filter(({ strength }) => strength >= best.strength * PLAUSIBLE_SHARE);
+  const elsewhere = plausible.filter(({ box }) => apart(best.box, box));
+  return distinct([best, ...elsewhere.slice(0, 1), ...plausible]).slice(0, MOST_CANDIDATES);
 }
 
 /** Drops each candidate that repeats an earlier one. */

@@ -1,5 +1,5 @@
 import { distinct, findWindows, type Candidate } from './find-windows';
-import { apart, corners, shifted, stretched, upsideDown, type Box } from './geometry';
+import { apart, coincide, corners, shifted, stretched, upsideDown, type Box } from './geometry';
 import type { MeterResult } from './meter-reader';
 import type { Networks } from './network';
 import { pyramidOf, type Picture } from './picture';
@@ -8,8 +8,11 @@ import { vote, type Verdict } from './vote';
 
 type Read = (box: Box) => Promise<Strip>;
 
-interface Sighting extends Candidate {
+interface Sighting {
+  box: Box;
   strip: Strip;
+  /** Combines the finder's and the strip reader's belief that this is a readable counter, 0..1. */
+  merit: number;
 }
 
 export interface Counter {
@@ -26,32 +29,38 @@ const LEAST_CONFIDENCE = 0.05;
 /** Keeps a reading well under any level at which it could be billed unchecked. */
 const DOUBT = 0.5;
 const WORTH_ANOTHER_LOOK = 0.02;
-const SECOND_METER = 0.5;
+const MOST_LOOKS = 2;
+const SECOND_METER = 0.3;
 /** How far past the end wheels the photo must go, in wheels, to show that there are no more. */
 const CLEAR_WHEELS = 1.3;
 
-/** Aims at each candidate twice, since the finder's box is rough, and tries it both ways up. */
+function meritOf(strip: Strip, strength: number): number {
+  const verdict = vote([strip.columns]);
+  return verdict ? strip.whole * strength * Math.sqrt(0.01 + verdict.probability) : 0;
+}
+
+/** Reads again wherever the strip reader says the window really is, until the aim settles. */
+async function follow({ box, strength }: Candidate, read: Read): Promise<Sighting> {
+  let strip = await read(box);
+  for (let look = 0; look < MOST_LOOKS && strip.whole > WORTH_ANOTHER_LOOK; look++) {
+    const settled = coincide(box, strip.window);
+    box = strip.window;
+    strip = await read(box);
+    if (settled) break;
+  }
+  return { box, strip, merit: meritOf(strip, strength) };
+}
+
+/** Corrects the finder's rough boxes, and tries each both ways up. The best comes first. */
 async function sight(candidates: Candidate[], read: Read): Promise<Sighting[]> {
   const aimed: Candidate[] = [];
   for (const { box, strength } of candidates) aimed.push({ box: (await read(box)).window, strength });
 
   const sightings: Sighting[] = [];
   for (const { box, strength } of distinct(aimed)) {
-    for (const rough of [box, upsideDown(box)]) {
-      const strip = await read(rough);
-      sightings.push(
-        strip.whole < WORTH_ANOTHER_LOOK
-          ? { box: rough, strength, strip }
-          : { box: strip.window, strength, strip: await read(strip.window) },
-      );
-    }
+    for (const wayUp of [box, upsideDown(box)]) sightings.push(await follow({ box: wayUp, strength }, read));
   }
-  return sightings;
-}
-
-function merit({ strip, strength }: Sighting): number {
-  const verdict = vote([strip.columns]);
-  return verdict ? strip.whole * strength * Math.sqrt(0.05 + verdict.probability) : 0;
+  return sightings.sort((a, b) => b.merit - a.merit);
 }
 
 /** A misreading rarely survives small changes of framing, and a true reading does. */
@@ -83,9 +92,7 @@ export async function findCounter(networks: Networks, photo: Picture): Promise<C
   const pyramid = pyramidOf(photo);
   const read: Read = (box) => readStrip(networks.stripReader, pyramid, box);
   const sightings = await sight(await findWindows(networks.finder, pyramid), read);
-  const [best] = sightings
-    .map((sighting) => ({ ...sighting, merit: merit(sighting) }))
-    .sort((a, b) => b.merit - a.merit);
+  const [best] = sightings;
   if (!best) return null;
 
   const views = [best.strip];
@@ -96,7 +103,7 @@ export async function findCounter(networks: Networks, photo: Picture): Promise<C
       box: best.box,
       verdict,
       whole: views.reduce((sum, view) => sum + view.whole, 0) / views.length,
-      hasRival: sightings.some(({ box, strip }) => strip.whole > SECOND_METER && apart(box, best.box)),
+      hasRival: sightings.some(({ box, merit }) => merit > SECOND_METER && apart(box, best.box)),
     }
   );
 }

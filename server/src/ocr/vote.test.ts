@@ -54,6 +54,21 @@ describe('spelling the wheels', () => {
   });
 });
 
+describe('a last black wheel caught half-way', () => {
+  it('is sure of either digit when there are no red wheels', () => {
+    expect(vote([spaced(...blacks('0017'), rolling(5, 0.6))])).toMatchObject({ value: 176, probability: 1 });
+  });
+
+  it('stays unsure when red wheels should have told which', () => {
+    expect(vote([spaced(...blacks('0017'), rolling(5, 0.6), red(4))])?.probability).toBe(0.6);
+  });
+
+  it('is no excuse for confusing two digits at rest', () => {
+    const smudged = { ...black(5), black: byDigit({ 5: 0.4, 6: 0.6 }) };
+    expect(vote([spaced(...blacks('0017'), smudged)])?.probability).toBe(0.6);
+  });
+});
+
 describe('wheels that roll together', () => {
   it.each([
     ['39, not 49', [...blacks('000'), rolling(3, 0.95), rolling(9, 0.1)], 39],
