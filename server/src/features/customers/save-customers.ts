@@ -1,11 +1,12 @@
-import { DEFAULT_METER_DIGITS, type CustomerForm } from '@core/api/customers';
+import { CustomerForm, DEFAULT_METER_DIGITS } from '@core/api/customers';
 import { foldText, searchTextOf, walkingKeyOf } from '@core/customer-text';
 import { openAccount } from '@core/ledger/account';
 import { currentValue, meterOf } from '@core/meter/meter';
 import { assertFitsMeter } from '@core/meter/usage';
 import { Refusal } from '@core/refusal';
+import type { Updateable } from 'kysely';
 import { randomBytes } from 'node:crypto';
-import type { Row } from '../../db/tables';
+import type { Row, UtilityTables } from '../../db/tables';
 import type { NewRow, Tx } from '../../scope';
 import { settleCustomer } from '../ledger/settle-customer';
 import { findUnerasedCustomer, saveAccounts, saveMeters, type StandingCustomer } from '../ledger/standings';
@@ -71,6 +72,14 @@ export async function addCustomers(tx: Tx, forms: readonly (CustomerForm & { id:
     };
   });
   await tx.insertMany('customers', rows);
+  await openStandings(tx, rows);
+}
+
+/** The standings of customers to whom nothing has happened yet. */
+async function openStandings(
+  tx: Tx,
+  rows: readonly Pick<Row<'customers'>, 'id' | 'openingBalance' | 'initialReading'>[],
+): Promise<void> {
   await saveAccounts(
     tx,
     rows.map(({ id, openingBalance }) => ({ id, account: openAccount(openingBalance) })),
@@ -86,6 +95,38 @@ export async function addCustomers(tx: Tx, forms: readonly (CustomerForm & { id:
 
 export function isOpeningLocked(customer: StandingCustomer): boolean {
   return customer.standing.account.seq > 0;
+}
+
+export type Details = Required<CustomerForm> & { id: string };
+
+function editedColumns(tx: Tx, before: Details, after: Details): Updateable<UtilityTables['customers']> {
+  const changed = CustomerForm.keyof().options.filter((field) => after[field] !== before[field]);
+  return {
+    ...Object.fromEntries(changed.map((field) => [field, after[field]])),
+    ...derivedColumns(after),
+    // The old link is on someone else's phone now, and whoever said stop is not the new number's owner.
+    ...(changed.includes('whatsapp') && { payToken: newPayToken(), optedOutAt: null }),
+    // The months in which they took no water are never billed.
+    ...(changed.includes('status') && after.status === 'active' && { activeSince: tx.thisMonth }),
+  };
+}
+
+/** Edits many customers with no reading, replaced meter or ledger line, whose new details the caller has checked. */
+export async function editNewCustomers(
+  tx: Tx,
+  edits: readonly { before: Details; after: Details }[],
+): Promise<void> {
+  for (const { before, after } of edits) {
+    await tx.db
+      .updateTable('customers')
+      .set(editedColumns(tx, before, after))
+      .where('id', '=', before.id)
+      .execute();
+  }
+  await openStandings(
+    tx,
+    edits.map(({ after }) => after),
+  );
 }
 
 export async function editCustomer(
@@ -107,14 +148,7 @@ export async function editCustomer(
 
   await tx.db
     .updateTable('customers')
-    .set({
-      ...changes,
-      ...derivedColumns(after),
-      // The old link is on someone else's phone now, and whoever said stop is not the new number's owner.
-      ...(isChanged('whatsapp') && { payToken: newPayToken(), optedOutAt: null }),
-      // The months in which they took no water are never billed.
-      ...(isChanged('status') && after.status === 'active' && { activeSince: tx.thisMonth }),
-    })
+    .set(editedColumns(tx, before, after))
     .where('id', '=', id)
     .execute();
   const customer = await settleCustomer(tx, id);

@@ -1,10 +1,9 @@
-import type { CustomerForm } from '@core/api/customers';
 import { foldText } from '@core/customer-text';
 import type { View } from '../../scope';
+import type { Details } from '../customers/save-customers';
 import type { ListedCustomer } from './list/read-customer';
 
-export type Existing = Required<CustomerForm> & {
-  id: string;
+export type Existing = Details & {
   /** Has a reading, a bill or a payment, or was erased, so a list no longer changes them. */
   isSettled: boolean;
 };

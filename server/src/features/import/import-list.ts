@@ -5,7 +5,7 @@ import { later } from '@core/period';
 import { Refusal } from '@core/refusal';
 import { v7 as newId } from 'uuid';
 import type { Tx, View } from '../../scope';
-import { addCustomers, assertTariffInUse, editCustomer } from '../customers/save-customers';
+import { addCustomers, assertTariffInUse, editCustomer, editNewCustomers } from '../customers/save-customers';
 import { inTurns } from './in-turns';
 import type { CustomerList } from './list/read-list';
 import { type ImportPlan, planImport } from './plan-import';
@@ -32,10 +32,26 @@ export async function importList(
       forms.map((form) => ({ ...form, id: newId() })),
     );
   }
-  for await (const mendings of inTurns(plan.mendings, 100)) {
-    for (const { id, changes } of mendings) await editCustomer(tx, id, changes);
-  }
+  await mend(tx, plan.mendings);
   return resultOf(tx, list, plan);
+}
+
+/** A replaced meter changes where a customer stands, so those few are edited one by one. */
+async function mend(tx: Tx, mendings: ImportPlan['mendings']): Promise<void> {
+  const events = await tx.db
+    .selectFrom('events')
+    .select('customerId')
+    .where('type', '=', 'meter_replace')
+    .execute();
+  const replaced = new Set(events.map(({ customerId }) => customerId));
+  for await (const slice of inTurns(mendings)) {
+    await editNewCustomers(
+      tx,
+      slice.filter(({ before }) => !replaced.has(before.id)),
+    );
+    for (const { before, changes } of slice)
+      if (replaced.has(before.id)) await editCustomer(tx, before.id, changes);
+  }
 }
 
 async function checkedPlan(

@@ -1,4 +1,4 @@
-import { listCustomers, updateCustomer } from '@core/api/customers';
+import { addInstallationEvent, listCustomers, updateCustomer } from '@core/api/customers';
 import { getImportTemplate, importCustomers, ImportRefusal } from '@core/api/import';
 import { createTariff } from '@core/api/tariffs';
 import { randomUUID } from 'node:crypto';
@@ -117,6 +117,23 @@ test('importing again adds no one twice, and mends only those with no reading, b
     ['Contoh Citra', 50, 15000],
     ['Contoh Dedi', 0, 0],
   ]);
+});
+
+test('a mended customer is billed from the mended reading, or from their new meter if it was replaced', async () => {
+  const { village, all, send } = await open();
+  await send(csv(ANI, BUDI));
+  const [ani, budi] = await all();
+  const event = {
+    id: randomUUID(),
+    type: 'meter_replace',
+    date: '2027-01-24',
+    meterStartReading: 2,
+  } as const;
+  await village.manager.call(addInstallationEvent, { params: { id: budi!.id }, body: event });
+  await send(csv('007;Contoh Ani;Lor;;A-7;;0;200;0', '008;Contoh Budi;Kidul;;A-8;;0;90;0'));
+  await village.read(ani!.id, 215);
+  await village.read(budi!.id, 12);
+  expect([await village.balance(ani!.id), await village.balance(budi!.id)]).toEqual([40_000, 25_000]);
 });
 
 test('knows a customer whose number lost its zeros, and wipes nothing that the file has no column for', async () => {

@@ -3,6 +3,7 @@ import type { ListField } from '@core/customer-list';
 import { foldText } from '@core/customer-text';
 
 import type { View } from '../../scope';
+import type { Details } from '../customers/save-customers';
 import { type Existing, existingFinder, isSameName } from './existing-customers';
 import { brief } from './file/sheet';
 import { inTurns } from './in-turns';
@@ -12,7 +13,7 @@ import type { ListedCustomer } from './list/read-customer';
 /** What importing a list would do. It may be carried out only if no problem was found. */
 export interface ImportPlan {
   additions: CustomerForm[];
-  mendings: { id: string; changes: Partial<CustomerForm> }[];
+  mendings: { before: Details; after: Details; changes: Partial<CustomerForm> }[];
   kept: number;
 }
 
@@ -54,7 +55,8 @@ export async function planImport(
 
       if (existing) {
         const changes = changesTo(existing, stated);
-        if (Object.keys(changes).length > 0) plan.mendings.push({ id: existing.id, changes });
+        if (Object.keys(changes).length > 0)
+          plan.mendings.push({ before: existing, after: { ...existing, ...changes }, changes });
         else plan.kept += 1;
       } else if (form.tariffId) {
         plan.additions.push({ ...form, tariffId: form.tariffId });

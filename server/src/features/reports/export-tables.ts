@@ -81,8 +81,6 @@ export const BILLS: ExportTable = {
       .where((eb) =>
         'day' in slice ? eb('issuedOn', '=', slice.day) : eb('customerId', 'in', slice.customerIds),
       )
-      // Said outright, since SQLite takes the scope's own filter for one that no index is worth.
-      .where('utilityId', '=', view.utility.id)
       .orderBy('customerId')
       .orderBy('period')
       .execute();
@@ -103,7 +101,7 @@ export const BILLS: ExportTable = {
 /** A reversal is a negative line on its own day, so that the amounts add up to cash in. */
 export const PAYMENTS: ExportTable = {
   headings: ['date', 'receiptNo', 'customerNo', 'name', 'method', 'amount', 'by', 'gatewayRef', 'note'],
-  async rows({ view: { db, utility }, say, who, staff }, slice) {
+  async rows({ view: { db }, say, who, staff }, slice) {
     const columns = [
       'payments.id',
       'payments.customerId',
@@ -115,7 +113,6 @@ export const PAYMENTS: ExportTable = {
     const payments = await db
       .selectFrom('payments')
       .select((eb) => [...columns, eb.ref('paidOn').$notNull().as('day')])
-      .where('utilityId', '=', utility.id)
       .where('status', '=', 'succeeded')
       .where((eb) =>
         'day' in slice ? eb('paidOn', '=', slice.day) : eb('customerId', 'in', slice.customerIds),
