@@ -19,7 +19,7 @@ export function WhatsappFields({ saved }: { saved: Channels['whatsapp'] }): Reac
       accessToken: '',
       appSecret: '',
       verifyToken: '',
-      dailyLimit: (saved?.dailyLimit ?? 250) as number | null,
+      dailyLimit: saved?.dailyLimit ?? 250,
       hasConsent: isSaved,
     },
     onSubmit: async (body) => {

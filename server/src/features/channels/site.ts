@@ -1,3 +1,4 @@
+import type { AddressInfo } from 'node:net';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 
@@ -11,7 +12,8 @@ export function siteOf({ fastify }: Api, { settings, standIns }: Services): Site
   return () => {
     if (settings.PUBLIC_URL) return settings.PUBLIC_URL.replace(/\/+$/, '');
     if (!standIns) return null;
-    return `http://127.0.0.1:${fastify.addresses()[0]?.port ?? settings.PORT}`;
+    const listening = fastify.server.address() as AddressInfo | null;
+    return `http://127.0.0.1:${listening?.port ?? settings.PORT}`;
   };
 }
 

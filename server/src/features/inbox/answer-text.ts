@@ -2,11 +2,9 @@ import type { Tx } from '../../scope';
 import { enqueueReply, type ReplyKind } from '../messages/replies';
 import { resend } from '../messages/resend';
 import { recordDeletionRequest } from '../privacy/deletion-requests';
+import { doomPhotos } from '../privacy/wipe';
 import type { Inbound } from './intake';
 import { customersWithNumber } from './records';
-
-/** The photo files that must go once the transaction has committed. */
-type DoomedPhotos = string[];
 
 async function setOptOut(tx: Tx, number: string, optedOutAt: string | null): Promise<{ id: string }[]> {
   return tx.db
@@ -35,11 +33,11 @@ async function resume(tx: Tx, number: string): Promise<void> {
 }
 
 /** A customer's request goes to the manager. What a stranger left in the Inbox has no books behind it, and just goes. */
-async function erase(tx: Tx, number: string): Promise<DoomedPhotos> {
+async function erase(tx: Tx, number: string): Promise<void> {
   const customers = await customersWithNumber(tx, number);
   for (const { id } of customers) await recordDeletionRequest(tx, id, 'whatsapp');
   await enqueueReply(tx, number, customers.length > 0 ? 'erasure_requested' : 'erased_stranger');
-  if (customers.length > 0) return [];
+  if (customers.length > 0) return;
 
   const removed = await tx.db
     .deleteFrom('inbound')
@@ -48,7 +46,7 @@ async function erase(tx: Tx, number: string): Promise<DoomedPhotos> {
     .where('customerId', 'is', null)
     .returning('photoKey')
     .execute();
-  return removed.flatMap(({ photoKey }) => photoKey ?? []);
+  for (const { photoKey } of removed) await doomPhotos(tx, (eb) => eb('id', '=', photoKey));
 }
 
 /** Any other text may be the customer number that the sender was asked for. */
@@ -70,7 +68,7 @@ async function takeAnswer(tx: Tx, { fromNumber, suggestedCustomerId }: Inbound):
 }
 
 /** Acts on anything that is not a photo. */
-export async function answerText(tx: Tx, message: Inbound): Promise<DoomedPhotos> {
+export async function answerText(tx: Tx, message: Inbound): Promise<void> {
   const { intent, fromNumber } = message;
   if (intent === 'erase') return erase(tx, fromNumber);
   if (intent === 'resume') {
@@ -81,5 +79,4 @@ export async function answerText(tx: Tx, message: Inbound): Promise<DoomedPhotos
   } else {
     await enqueueReply(tx, fromNumber, intent === 'text' ? await takeAnswer(tx, message) : 'unsupported');
   }
-  return [];
 }

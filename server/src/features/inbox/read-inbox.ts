@@ -11,14 +11,18 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, shifted } from '../channels/time';
 import { findPhoto } from '../media/records';
 import { storePhoto } from '../media/store-photo';
 import { enqueueReply, type ReplyKind } from '../messages/replies';
+import { removeDoomedPhotos } from '../privacy/finish-erasures';
+import { doomPhotos } from '../privacy/wipe';
 import { answerText } from './answer-text';
 import type { Inbound } from './intake';
 import { placePhoto } from './place-photo';
 import { customersWithNumber, updateInbound } from './records';
 import { isFromEarlierMonth } from './repeats';
 
-/** The wait after each try. It is also the claim that keeps other servers off a message. All end within the
- * week for which WhatsApp keeps a file. */
+/**
+ * The wait after each try, which is also the claim that keeps other servers off the message.
+ * They end within the week for which WhatsApp keeps a file.
+ */
 const RETRY_MS = [5 * MINUTE_MS, 10 * MINUTE_MS, HOUR_MS, 6 * HOUR_MS, DAY_MS, 2 * DAY_MS];
 
 /** Enough for someone who sends in a whole lane's meters. */
@@ -48,13 +52,6 @@ function finish(scope: Scope, { id }: Inbound, step: (tx: Tx) => Promise<unknown
     if (open) await step(tx);
     return open !== undefined;
   });
-}
-
-async function removePhotos({ photos }: Services, tx: Tx, keys: string[]): Promise<void> {
-  for (const key of keys) {
-    await tx.db.deleteFrom('photos').where('id', '=', key).execute();
-    await photos.remove(tx.utility.id, key);
-  }
 }
 
 /** The stored photo, or the reply that says why there is none. Throws if it is worth another try. */
@@ -104,7 +101,9 @@ async function handlePhoto(services: Services, scope: Scope, message: Inbound): 
     if (error instanceof Refusal) return place(error);
     throw error;
   });
-  if (!isPlaced) await scope.write((tx) => removePhotos(services, tx, [photo.id]));
+  if (isPlaced) return;
+  await scope.write((tx) => doomPhotos(tx, (eb) => eb('id', '=', photo.id)));
+  await removeDoomedPhotos(services);
 }
 
 async function handle(services: Services, utilityId: string, id: string): Promise<void> {
@@ -127,7 +126,8 @@ async function handle(services: Services, utilityId: string, id: string): Promis
   } else if (message.intent === 'photo') {
     await handlePhoto(services, scope, message);
   } else {
-    await finish(scope, message, async (tx) => removePhotos(services, tx, await answerText(tx, message)));
+    await finish(scope, message, (tx) => answerText(tx, message));
+    if (message.intent === 'erase') await removeDoomedPhotos(services);
   }
 }
 

@@ -28,11 +28,7 @@ function items({ db }: View): SelectQueryBuilder<UtilityTables, Joined, ItemRow>
     .leftJoin('readings', 'readings.id', 'inbound.readingId')
     .selectAll('inbound')
     .select(['photos.id as mediaKey', 'photos.ocrValue', 'photos.ocrConfidence'])
-    .select(['readings.state as readingState', 'reviewReasons', 'period', 'value']) as SelectQueryBuilder<
-    UtilityTables,
-    Joined,
-    ItemRow
-  >;
+    .select(['readings.state as readingState', 'reviewReasons', 'period', 'value']);
 }
 
 /** The SQL twin of `standingOf` giving `new` or `matched`. */

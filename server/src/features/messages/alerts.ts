@@ -8,12 +8,15 @@ export const failedSends: AlertSource = {
     const bills = await db
       .selectFrom('bills')
       .select(['id', 'customerId', 'period', 'issuedAt as since'])
+      // The outbox has an index that finds its few failures at once.
+      .where('id', 'in', (eb) => eb.selectFrom('messages').select('billId').where('status', '=', 'failed'))
       .where('sendStatus', '=', 'failed')
       .where('status', 'in', ['issued', 'partially_paid'])
-      .where(({ not, exists, selectFrom }) =>
-        not(
-          exists(
-            selectFrom('bills as later')
+      .where((eb) =>
+        eb.not(
+          eb.exists(
+            eb
+              .selectFrom('bills as later')
               .select('later.id')
               .whereRef('later.customerId', '=', 'bills.customerId')
               .whereRef('later.period', '>', 'bills.period')

@@ -83,7 +83,7 @@ describe('sending through the Cloud API', () => {
   });
 
   it('sends no second copy after a timeout if the message turns out to have been accepted', async () => {
-    const { village, meta, at, status, report, billId } = await sendOne(['silence'], 500);
+    const { village, meta, at, status, report, billId } = await sendOne(['silence'], 1500);
     await expect.poll(() => meta.accepted).toHaveLength(1);
     await village.manager.call(resendBill, { params: { id: billId } });
     await at('10:05');

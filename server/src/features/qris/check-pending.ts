@@ -15,7 +15,6 @@ const PATIENCE_MS = { pending: 2 * DAY_MS, silent: 30 * DAY_MS };
 
 /** Often while the QR can be paid, once more as it runs out, then ever more rarely until the answer is final. */
 function nextCheckAt(qr: QrPayment, report: QrReport | null, now: string): string | null {
-  if (report?.status === 'paid' || report?.status === 'refunded') return null;
   const overMs = Date.parse(now) - Date.parse(qr.expiresAt);
   const isUndecided = report === null || report.status === 'pending';
   if (overMs < 0) return isUndecided ? shifted(now, Math.min(CHECK_EVERY_MS, -overMs)) : qr.expiresAt;

@@ -189,6 +189,15 @@ describe('a QR from an acquirer', () => {
     expect(bank.requests).toHaveLength(calls);
   });
 
+  it('runs out with an alert when a query finds another amount paid', async () => {
+    const { village, pay, at, payment } = await openWithBank();
+    pay({ amount: { value: '4000.00', currency: 'IDR' } });
+    await at('10:03');
+    await at('10:16');
+    expect((await payment()).status).toBe('expired');
+    expect(await village.alerts()).toMatchObject([{ kind: 'payment_mismatch', amount: 4000 }]);
+  });
+
   it('is still found if the provider was down when it expired', async () => {
     const { village, bank, pay, at, payment } = await openWithBank();
     pay();

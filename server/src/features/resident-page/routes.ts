@@ -77,8 +77,11 @@ export const residentPage: Feature = (api, services) => {
     });
 
     if (!services.standIns) return;
-    app.get<{ Querystring: { nomor?: string } }>('/demo/phone', PUBLIC_ROUTE, async (request, reply) =>
-      sendPage(reply, await demoPhonePage(services, String(request.query.nomor ?? ''))),
+    app.get<{ Querystring: { nomor?: string | string[] } }>(
+      '/demo/phone',
+      PUBLIC_ROUTE,
+      async (request, reply) =>
+        sendPage(reply, await demoPhonePage(services, String(request.query.nomor ?? ''))),
     );
   });
 };

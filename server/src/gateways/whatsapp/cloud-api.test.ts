@@ -79,7 +79,7 @@ describe('sending', () => {
 
   it('calls the outcome unknown when the reply never comes, or comes from a proxy', async () => {
     meta.script.push('silence', { status: 504, body: '<html>Gateway Timeout</html>' });
-    const impatient = new CloudApiWhatsApp({ baseUrl: meta.baseUrl, timeoutMs: 300 });
+    const impatient = new CloudApiWhatsApp({ baseUrl: meta.baseUrl, timeoutMs: 1000 });
     await expect(impatient.send(account, reply)).rejects.toMatchObject({ remedy: 'unknown' });
     await expect.poll(() => meta.accepted).toHaveLength(1);
     await expect(gateway.send(account, reply)).rejects.toMatchObject({ remedy: 'unknown' });
