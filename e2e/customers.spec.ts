@@ -48,7 +48,11 @@ test('a manager finds a customer and edits them without losing what was typed', 
   });
 });
 
-test('a form that is left on purpose saves nothing', async ({ page, village, openAs }) => {
+test('leaving a form asks first, by the Back button, the sidebar or the browser', async ({
+  page,
+  village,
+  openAs,
+}) => {
   await openAs(village.manager, '/customers');
   await button(page, 'Tambah pelanggan').click();
   await input(page, 'Nama').fill('Batal Contoh');
@@ -69,4 +73,16 @@ test('a form that is left on purpose saves nothing', async ({ page, village, ope
   await page.goBack();
   await button(page, 'Lanjut mengisi').click();
   await expect(input(page, 'Nama golongan')).toHaveValue('Batal');
+  await expect(page).toHaveURL('/tariffs/new');
+  await page.goBack();
+  await button(page, 'Buang').click();
+  await expect(page).toHaveURL('/tariffs');
+
+  await page.getByRole('link', { name: 'Beranda' }).click();
+  await page.getByRole('link', { name: 'Tarif' }).click();
+  await button(page, 'Hitung ulang tagihan').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page).toHaveURL('/tariffs');
 });

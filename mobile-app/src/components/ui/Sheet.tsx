@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { errorText } from '@/lib/error-text';
 
 import { Button, IconButton } from './Button';
@@ -32,6 +33,7 @@ export function Sheet({ title, onClose, dirty = false, footer, children }: Sheet
   const buttons = footer ? <View className="gap-2">{footer}</View> : null;
   const isPinned = room >= ROOM_TO_PIN_FOOTER;
   const close = (): void => (dirty ? setAsking(true) : onClose());
+  useBrowserBack(close, dirty);
   return (
     <Modal
       transparent
