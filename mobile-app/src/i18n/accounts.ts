@@ -61,7 +61,7 @@ export const accounts = {
     send: ['Undang', 'Invite'],
     invited: ['{{name}} sudah bisa masuk dengan e-mail itu', '{{name}} can now sign in with that address'],
     emailHint: [
-      'Ia bergabung saat masuk dengan alamat ini.',
+      'Dia bergabung saat masuk dengan alamat ini.',
       'They join when they sign in with this address.',
     ],
     role: ['Peran', 'Role'],

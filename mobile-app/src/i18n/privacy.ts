@@ -20,7 +20,7 @@ export const privacy = {
     done: ['Data Anda sudah dihapus', 'Your data has been deleted'],
     lastManager: ['Anda pengelola terakhir', 'You are the last manager'],
     lastManagerHint: [
-      'Jadikan orang lain pengelola dan tunggu ia masuk, atau tutup layanan ini.',
+      'Jadikan orang lain pengelola dan tunggu dia masuk, atau tutup layanan ini.',
       'Make someone else a manager and let them sign in, or close the utility.',
     ],
     handOver: ['Serahkan ke pengelola lain', 'Hand over to another manager'],
@@ -82,7 +82,7 @@ export const privacy = {
     extent: ['Apa yang dihapus?', 'What should go?'],
     delete: ['Hapus pelanggan', 'Delete the customer'],
     deleteHint: [
-      'Belum ada tagihan atau pembayaran, jadi ia hilang sepenuhnya.',
+      'Belum ada tagihan atau pembayaran, jadi dia hilang sepenuhnya.',
       'There are no bills or payments, so they go entirely.',
     ],
     all: ['Nonaktifkan dan hapus semuanya', 'Deactivate and erase everything'],
@@ -91,7 +91,7 @@ export const privacy = {
       'Name, numbers, address, meter number, notes, photos, messages and pay link. Bills and payments stay, with no name.',
     ],
     contact: ['Nomor WhatsApp, foto, dan pesan saja', 'Only the WhatsApp number, photos and messages'],
-    contactHint: ['Ia tetap pelanggan dan tetap ditagih.', 'They stay a customer, and are still billed.'],
+    contactHint: ['Dia tetap pelanggan dan tetap ditagih.', 'They stay a customer, and are still billed.'],
     debt: ['Sisa tagihan {{amount, rupiah}}', 'They owe {{amount, rupiah}}'],
     writeOff: ['Hapuskan utangnya', 'Write the debt off'],
     writeOffHint: [

@@ -1,4 +1,5 @@
 import '@/global.css';
+import '@/lib/zod-without-eval';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ErrorBoundaryProps, Stack } from 'expo-router';

@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -34,7 +34,7 @@ export function Choices<Value extends string>({
             onPress={() => onChange(option.value)}
             className={`min-h-touch flex-row gap-3 rounded-field border p-3 active:opacity-75 ${chosen ? 'border-teal bg-teal-tint' : 'border-line bg-white'}`}
           >
-            <Icon as={chosen ? CircleDot : Circle} color={chosen ? 'teal' : 'hint'} size={24} />
+            <Icon as={chosen ? CircleCheck : Circle} color={chosen ? 'teal' : 'hint'} size={24} />
             <View className="flex-1 gap-0.5">
               <Text variant="strong">{option.label}</Text>
               <Text variant="small" tone="slate">
