@@ -20,7 +20,7 @@ export interface Row {
 }
 
 /** Cells of one column that are merged over several rows. */
-export interface Merge {
+interface Merge {
   column: number;
   firstRow: number;
   lastRow: number;

@@ -8,7 +8,7 @@ const MAX_PARTS = 5_000;
 /** No tag or text of a real workbook is this long, and the parser would rescan it with every chunk. */
 const MAX_TOKEN_LENGTH = 1024 * 1024;
 
-export interface XmlVisitor {
+interface XmlVisitor {
   /** Tags come without their namespace prefix. Attributes are parsed only when asked for. */
   open?: (
     tag: string,
