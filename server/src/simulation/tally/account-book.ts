@@ -21,11 +21,10 @@ export interface BookBill {
   prices: Prices;
   usageM3: number;
   /** By the month of the overdue bill. */
-  penalties: Map<string, number>;
+  penalties: Map<string, { amount: number; dueDate: string }>;
   day: string;
   dueDate: string;
   isVoid: boolean;
-  isPenaltyWaived: boolean;
 }
 
 export interface BookPayment {
@@ -52,7 +51,7 @@ function waterPrice({ prices, usageM3 }: BookBill): number {
 }
 
 export function penaltyOf(bill: BookBill): number {
-  return sum(bill.penalties.values(), (amount) => amount);
+  return sum(bill.penalties.values(), ({ amount }) => amount);
 }
 
 /** What a line adds to the balance. */
@@ -69,6 +68,8 @@ function isCharge(line: Line): boolean {
 
 /** One customer's money, in the order in which it was recorded. */
 export class AccountBook {
+  /** The months of the bills whose penalty was waived. */
+  readonly waived = new Set<string>();
   private lines: Line[] = [];
 
   constructor(private readonly opening: number) {}
@@ -89,6 +90,16 @@ export class AccountBook {
     return this.opening + sum(this.lines, effectOf);
   }
 
+  /** Whether the books would show more handed back than ever came in, without this payment. */
+  wasRefunded(payment: BookPayment): boolean {
+    let held = Math.max(0, -this.opening);
+    return this.lines.some((line) => line !== payment && !isCharge(line) && (held -= effectOf(line)) < 0);
+  }
+
+  reverse(payment: BookPayment, day: string): void {
+    payment.reversedOn = day;
+  }
+
   add(line: Exclude<Line, BookBill>): void {
     this.lines.push(line);
     this.withdrawPenalties();
@@ -103,11 +114,12 @@ export class AccountBook {
     this.lines.push({
       ...bill,
       kind: 'bill',
-      penalties: new Map(unpunished.map(({ period }) => [period, terms.latePenalty])),
+      penalties: new Map(
+        unpunished.map(({ period, dueDate }) => [period, { amount: terms.latePenalty, dueDate }]),
+      ),
       day: terms.today,
       dueDate: latest(usualDueDate, plusDays(terms.today, 7)),
       isVoid: false,
-      isPenaltyWaived: false,
     });
   }
 
@@ -171,19 +183,22 @@ export class AccountBook {
     return Math.max(0, this.balance - sum(laterCharges, effectOf));
   }
 
-  private wasPaidInTime(bill: BookBill): boolean {
+  /** Money counts by its day. Forgiveness has none, and counts if it came before the bill with the penalty. */
+  private wasPaidInTime(bill: BookBill, dueDate = bill.dueDate, withPenalty?: BookBill): boolean {
     const owed = sum(this.bills, (other) => (other.period <= bill.period ? effectOf(other) : 0));
-    const cover = sum(this.lines, (line) =>
-      isCharge(line) || line.day > bill.dueDate ? 0 : -effectOf(line),
-    );
+    const before = withPenalty ? this.lines.slice(0, this.lines.indexOf(withPenalty)) : this.lines;
+    const cover = sum(this.lines, (line) => {
+      const counts = line.kind === 'adjustment' ? before.includes(line) : line.day <= dueDate;
+      return counts && !isCharge(line) ? -effectOf(line) : 0;
+    });
     return cover + Math.max(0, -this.opening) >= owed;
   }
 
   private withdrawPenalties(): void {
-    for (const bill of this.standingBills.filter(({ isPenaltyWaived }) => !isPenaltyWaived)) {
-      for (const period of bill.penalties.keys()) {
+    for (const bill of this.standingBills.filter(({ period }) => !this.waived.has(period))) {
+      for (const [period, { dueDate }] of bill.penalties) {
         const overdue = this.standingBills.find((other) => other.period === period);
-        if (!overdue || this.wasPaidInTime(overdue)) bill.penalties.delete(period);
+        if (!overdue || this.wasPaidInTime(overdue, dueDate, bill)) bill.penalties.delete(period);
       }
     }
   }

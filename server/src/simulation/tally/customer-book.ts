@@ -43,18 +43,19 @@ export class CustomerBook {
   }
 
   confirm(reading: BookReading): Outcome {
-    const refusal = this.judge(reading);
-    if (typeof refusal === 'string') return refusal;
-    this.billThrough(plusMonths(reading.period, -1));
-    const usageM3 = this.meter.measure(reading);
+    const usageM3 = this.judge(reading);
     if (typeof usageM3 === 'string') return usageM3;
+    for (const [period, { isHeld }] of this.waiting) {
+      if (isHeld && period < reading.period) this.waiting.delete(period);
+    }
+    this.billThrough(plusMonths(reading.period, -1));
     this.bill(reading, usageM3, 'read');
     return 'confirmed';
   }
 
   correct(reading: BookReading): Outcome {
     const bill = this.billFor(reading.period);
-    if (!bill || reading.id !== this.meter.confirmed.at(-1)?.id || this.account.isPaid(bill)) {
+    if (!bill || reading.period !== this.meter.confirmed.at(-1)?.period || this.account.isPaid(bill)) {
       return 'reading_locked';
     }
     const usageM3 = this.meter.measure(reading);
@@ -70,6 +71,8 @@ export class CustomerBook {
     for (let period = first; period <= lastPeriod; period = plusMonths(period, 1)) {
       const held = this.waiting.get(period);
       const usageM3 = held?.isHeld ? this.meter.measure(held) : null;
+      if (held) held.isHeld = false;
+      if (typeof usageM3 === 'string' && usageM3 !== 'negative_usage') this.waiting.delete(period);
       if (held && typeof usageM3 === 'number' && !this.needsReview(held, usageM3)) {
         this.bill(held, usageM3, 'held_photo');
       } else {
@@ -78,9 +81,12 @@ export class CustomerBook {
     }
   }
 
-  private judge(reading: BookReading): number | Outcome {
-    if (this.billFor(reading.period)?.basis === 'read') return 'already_read';
-    if (this.account.standingBills.some(({ period }) => period > reading.period)) return 'superseded';
+  private judge(reading: BookReading): number | string {
+    const { basis = 'not_read' } = this.billFor(reading.period) ?? {};
+    if (basis === 'read') return 'already_read';
+    if (this.account.standingBills.some(({ period }) => period > reading.period)) {
+      return basis === 'held_photo' ? 'already_read' : 'superseded';
+    }
     if (reading.period < this.addedIn) return 'before_first_period';
     return this.meter.measure(reading);
   }

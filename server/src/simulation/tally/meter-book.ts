@@ -41,9 +41,10 @@ export class MeterBook {
   }
 
   /** The water that a reading adds to those of the months before it, or why it cannot be right. */
-  measure(reading: BookReading): number | 'value_too_long' | 'beyond_final_reading' | 'negative_usage' {
+  measure(reading: BookReading): number | string {
     const meter = this.meterAt(reading.takenAt);
     const earlier = this.confirmed.filter(({ period }) => period < reading.period);
+    if (earlier.some(({ takenAt }) => this.meterAt(takenAt).fittedAt > meter.fittedAt)) return 'superseded';
     if (reading.value >= 10 ** meter.digits) return 'value_too_long';
     if (reading.value > (meter.final ?? Infinity)) return 'beyond_final_reading';
     if (reading.value < this.lastValueOn(meter, earlier) && !reading.rollover) return 'negative_usage';
