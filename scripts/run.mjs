@@ -1,5 +1,5 @@
 // The way in for npm's scripts. It runs before anything is installed, so it is plain JavaScript on Node alone.
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -49,9 +49,20 @@ function installWhatIsMissing() {
   run(process.execPath, [npm, ...verb, ...here], { [INSTALLING]: '1' });
 }
 
+/** @param {string[]} args */
+function handOver(args) {
+  // The program's first line asks for this variable too, but Windows does not read that line.
+  const env = { MALLOC_ARENA_MAX: '2', ...process.env };
+  const program = spawn(process.execPath, [join(ROOT, 'dist/server/main.js'), ...args], {
+    stdio: 'inherit',
+    env,
+  });
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, (received) => program.kill(received));
+  program.on('exit', (status) => process.exit(status ?? 1));
+}
+
 if (!process.env[INSTALLING]) {
   installWhatIsMissing();
   run(process.execPath, ['--import', 'tsx', 'scripts/build.ts']);
-  // Whatever follows is a command of the built program, which reads it from the same arguments.
-  if (process.argv.length > 2) await import(new URL('../dist/server/main.js', import.meta.url).href);
+  if (process.argv.length > 2) handOver(process.argv.slice(2));
 }

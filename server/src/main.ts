@@ -1,4 +1,5 @@
-#!/usr/bin/env node
+#!/usr/bin/env -S MALLOC_ARENA_MAX=2 node
+// Left to itself, glibc keeps a pool of freed memory for each thread that has decoded a photo: 100 MB in all.
 import { parseArgs, type ParseArgsConfig } from 'node:util';
 import { version } from '../../package.json';
 import { OperatorError } from './settings';

@@ -2,7 +2,10 @@ import { spawn } from 'node:child_process';
 import { packagePath } from '../package-path';
 
 /** The built program, as the package ships it. `npm run build:server` brings it up to date. */
-export const BUILT_PROGRAM = [process.execPath, packagePath('dist', 'server', 'main.js')];
+export const BUILT_PROGRAM = [
+  ...(process.platform === 'win32' ? [process.execPath] : []),
+  packagePath('dist', 'server', 'main.js'),
+];
 
 export interface Finished {
   /** Null if a signal ended it. */
