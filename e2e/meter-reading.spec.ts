@@ -175,7 +175,12 @@ test('the gallery refuses what is no photo, and a photo with no digits leaves th
   await expect(shown(page, /^Berkas ini bukan foto/)).toBeVisible();
   await chooseFromGallery(page, 'potong.jpg', photo.subarray(0, photo.length / 2));
   await expect(shown(page, /^Foto terpotong atau rusak/)).toBeVisible();
-  await chooseFromGallery(page, 'IMG_1.HEIC', Buffer.from('\0\0\0\x18ftypheic'));
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Galeri').click()]);
+  await chooser.setFiles({
+    name: 'IMG_1.HEIC',
+    mimeType: 'image/heic',
+    buffer: Buffer.from('\0\0\0\x18ftypheic'),
+  });
   await expect(shown(page, /^Foto HEIC tidak didukung/)).toBeVisible();
   await chooseFromGallery(page, 'besar.jpg', Buffer.concat([photo, Buffer.alloc(21 * 1024 * 1024)]));
   await expect(shown(page, /^Foto melebihi 20 MB/)).toBeVisible();

@@ -235,15 +235,15 @@ test('the app can be installed, and takes a new release between doors with its q
   const { errors, data } = await devTools.send('Page.getAppManifest');
   expect([errors, JSON.parse(data ?? '')]).toMatchObject([[], { display: 'standalone', start_url: '/' }]);
 
-  await context.route('**/api/payments', (route) => route.abort());
   await page.goto(`/collect/${customer.id}?round=2027-01`);
-  await takeFullAmount(page);
+  await input(page, 'Jumlah dibayar').fill('15.000');
   // The same worker under another address is, to the browser, a new release.
   await page.evaluate(() => void navigator.serviceWorker.register('/sw.js?release=2'));
   await expect
     .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null))
     .toBe(true);
-  await expect(page.getByTestId('receipt')).toBeVisible();
+  await context.setOffline(true);
+  await expect(await takeFullAmount(page)).toContainText('Rp15.000');
 
   const reloaded = page.waitForEvent('load');
   await button(page, 'Kembali ke Tugas').click();

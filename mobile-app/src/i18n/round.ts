@@ -168,6 +168,7 @@ export const round = {
     ],
     reading: ['Angka meter {{value}} · {{period, period}}', 'Reading {{value}} · {{period, period}}'],
     cash: ['Tunai {{amount, rupiah}}', 'Cash, {{amount, rupiah}}'],
+    untried: ['Belum dicoba', 'Not tried yet'],
     attempts: ['Dicoba {{value, whole}} kali', 'Tries: {{value, whole}}'],
     owner: ['Dari {{name}}', 'From {{name}}'],
     cashStays: [

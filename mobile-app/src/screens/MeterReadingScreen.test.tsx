@@ -11,6 +11,7 @@ import { sessionStore } from '@/services/session-store';
 
 import { disk } from '../../test/file-system';
 import { answer, refusal, show, utility } from '../../test/harness';
+import { customer as sample, tariff } from '../../test/samples';
 import { MeterReadingScreen } from './MeterReadingScreen';
 
 const mockCamera = { takePictureAsync: jest.fn() };
@@ -40,36 +41,13 @@ jest.mock('expo-image-manipulator', () => {
 });
 
 const NOW = '2027-01-25T03:00:00.000Z';
-const ID = '11111111-1111-4111-8111-111111111111';
+const ID = sample.id;
 const PHOTO_KEY = '22222222-2222-4222-8222-222222222222';
-const tariff = {
-  id: 'tariff',
-  utilityId: utility.id,
-  name: 'Rumah Tangga',
-  active: true,
-  adminFee: 5000,
-  blocks: [
-    { upToM3: 10, pricePerM3: 2000 },
-    { upToM3: null, pricePerM3: 3000 },
-  ],
-};
 const customer: RoundEntry = {
-  id: ID,
-  utilityId: utility.id,
-  customerNo: '0001',
-  name: 'Contoh 0001',
-  whatsapp: '',
-  address: 'RT 01',
-  meterNo: 'M-1',
-  tariffId: tariff.id,
-  status: 'active',
-  initialReading: 120,
-  meterDigits: 5,
-  openingBalance: 0,
+  ...sample,
   balance: 0,
-  erasedAt: null,
   wipedAt: null,
-  createdAt: NOW,
+
   addedIn: '2027-01',
   activeSince: '2027-01',
   receipts: [],
@@ -123,7 +101,6 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  screen.unmount();
   sessionStore.setState({ token: null, me: null });
 });
 

@@ -48,7 +48,13 @@ export function QueueRow({ item, isOnCustomer = false }: QueueRowProps): ReactEl
         tone={item.refusal ? 'danger' : 'warning'}
         label={t(item.refusal ? 'round.refused' : 'round.notSynced')}
       />
-      {!isOnCustomer && <Badge label={t('round.queue.attempts', { value: item.attempts })} />}
+      {!isOnCustomer && (
+        <Badge
+          label={t(item.attempts > 0 ? 'round.queue.attempts' : 'round.queue.untried', {
+            value: item.attempts,
+          })}
+        />
+      )}
       {item.ownerId !== user.id && (
         <Badge
           tone="info"
