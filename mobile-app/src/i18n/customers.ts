@@ -60,6 +60,10 @@ export const customers = {
   statement: {
     title: ['Tagihan dan pembayaran', 'Bills and payments'],
     none: ['Belum ada tagihan atau pembayaran.', 'There are no bills or payments yet.'],
+    offline: [
+      'Riwayat tagihan dan foto perlu sinyal. Catat meter dan terima tunai tetap bisa.',
+      'The statement and photos need a signal. You can still read the meter and take cash.',
+    ],
     earlier: ['Saldo sebelumnya', 'Earlier balance'],
     balance: ['Sisa {{amount, rupiah}}', 'Owed {{amount, rupiah}}'],
     reversed: ['Dibatalkan', 'Reversed'],

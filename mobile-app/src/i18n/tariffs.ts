@@ -10,7 +10,7 @@ export const tariffs = {
   name: ['Nama golongan', 'Category name'],
   adminFee: ['Biaya admin', 'Admin fee'],
   adminFeeHint: ['Ditagih tiap bulan, juga tanpa pemakaian.', 'Billed every month, even with no usage.'],
-  prices: ['Harga air', 'Water prices'],
+  prices: ['Harga air per m³', 'Water prices per m³'],
   pricesHint: [
     'Untuk biaya minimum, beri blok pertama harga 0 dan masukkan biayanya ke biaya admin.',
     'For a minimum charge, price the first block at 0 and put the charge in the admin fee.',

@@ -13,13 +13,13 @@ import { Statement } from '@/components/customers/Statement';
 import { PersonalData } from '@/components/privacy/PersonalData';
 import { CopyAge } from '@/components/round/CopyAge';
 import { WaitingItems } from '@/components/round/WaitingItems';
-import { Columns, QueryView, Screen } from '@/components/ui';
+import { Button, Columns, Notice, QueryView, Screen } from '@/components/ui';
 import { useCustomerHistory } from '@/hooks/useCustomerHistory';
 import { useRoundCustomer, useWaitingCount } from '@/hooks/useRound';
 import { useSession } from '@/hooks/useSession';
 import { joinFacts } from '@/lib/join-facts';
 import { customerName } from '@/lib/names';
-import { isGone } from '@/services/api-error';
+import { isGone, isUnreachable } from '@/services/api-error';
 
 export function CustomerDetailScreen(): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +39,20 @@ export function CustomerDetailScreen(): ReactElement {
   const standing = history && !query.error && !hasWaiting ? history : (fromCopy ?? history);
   const customer = standing?.customer;
 
-  const statement = <QueryView query={query}>{(loaded) => <Statement history={loaded} />}</QueryView>;
+  const isOnlyCopy = copy !== undefined && history === undefined && isUnreachable(query.error);
+  const statement = isOnlyCopy ? (
+    <Notice message={t('customers.statement.offline')}>
+      <Button
+        compact
+        variant="quiet"
+        className="self-start bg-white"
+        label={t('common.retry')}
+        onPress={() => query.refetch()}
+      />
+    </Notice>
+  ) : (
+    <QueryView query={query}>{(loaded) => <Statement history={loaded} />}</QueryView>
+  );
   return (
     <Screen
       title={customer ? customerName(t, customer) : t('customers.one')}

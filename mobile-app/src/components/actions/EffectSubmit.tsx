@@ -34,7 +34,7 @@ function EffectPanel({ effect, pending }: EffectPreview): ReactElement {
           : t('actions.effect.title')}
       </Text>
       {effect && change !== 0 && (
-        <View className="flex-row flex-wrap items-center gap-x-5">
+        <View className="flex-row flex-wrap items-center gap-x-3">
           <Figure testID="balance-before" label={t('actions.effect.before')} amount={effect.balanceBefore} />
           <Icon as={ArrowRight} color="teal" />
           <Figure testID="balance-after" label={t('actions.effect.after')} amount={effect.balanceAfter} />

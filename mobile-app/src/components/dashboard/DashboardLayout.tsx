@@ -32,7 +32,7 @@ function TabStrip(): ReactElement {
               role="tab"
               aria-selected={active}
               onPress={() => router.navigate(href)}
-              className={`-mb-px min-h-touch grow flex-row items-center justify-center gap-1.5 border-b-[3px] px-2 active:opacity-60 wide:grow-0 wide:px-6 ${active ? 'border-teal' : 'border-transparent'}`}
+              className={`-mb-px min-h-touch grow flex-row items-center justify-center gap-1.5 border-b-[3px] px-0.5 active:opacity-60 wide:grow-0 wide:px-6 ${active ? 'border-teal' : 'border-transparent'}`}
             >
               <Text variant="strong" tone={active ? 'teal' : 'hint'} maxFontSizeMultiplier={1.2}>
                 {t(`dashboard.tabs.${name}`)}

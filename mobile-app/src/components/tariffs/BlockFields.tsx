@@ -50,7 +50,7 @@ export function BlockFields({ blocks, onChange, errorAt }: BlockFieldsProps): Re
             <MoneyField
               className="flex-[6]"
               label={t('tariffs.price', { number })}
-              suffix="/m³"
+
               value={pricePerM3}
               error={errorAt(`blocks.${index}.pricePerM3`)}
               onChange={(value) => change(index, { pricePerM3: value })}

@@ -11,17 +11,21 @@ export function KeyValue({ label, value, strong = false, tone, testID }: KeyValu
       <Text variant={strong ? 'strong' : 'body'} tone={strong ? 'ink' : 'slate'} className="shrink">
         {label}
       </Text>
-      <Text variant={strong ? 'heading' : 'strong'} tone={tone} className="max-w-[62%] text-right">
+      <Text variant={strong ? 'heading' : 'strong'} tone={tone} className="max-w-[62%] shrink-0 text-right">
         {value}
       </Text>
     </View>
   );
 }
 
+/** About how many large characters fit across a small phone. */
+const STRIP_CHARACTERS = 18;
+
 type FigureStripProps = { figures: { label: string; value: string; tone?: TextTone }[] };
 
 /** A few figures side by side, such as previous reading, current reading and usage. */
 export function FigureStrip({ figures }: FigureStripProps): ReactElement {
+  const isCrowded = figures.some(({ value }) => value.length * figures.length > STRIP_CHARACTERS);
   return (
     <View className="flex-row rounded-field bg-ground py-3">
       {figures.map(({ label, value, tone }, index) => (
@@ -32,7 +36,7 @@ export function FigureStrip({ figures }: FigureStripProps): ReactElement {
           <Text variant="caption" tone="hint" className="text-center">
             {label}
           </Text>
-          <Text variant="amount" tone={tone} className="text-center">
+          <Text variant={isCrowded ? 'strong' : 'amount'} tone={tone} className="max-w-full text-center">
             {value}
           </Text>
         </View>

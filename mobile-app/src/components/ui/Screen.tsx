@@ -18,8 +18,11 @@ const COLUMNS = {
   page: 'w-full max-w-page self-center px-gutter wide:px-8',
 };
 
-/** A longer title is set smaller, so that it stays on one line of a phone. */
-const LONG_TITLE = 18;
+/** A longer title is set smaller, so that a long name does not push the screen down. */
+function titleSize({ length }: string, isMain: boolean): 'title' | 'amount' | 'heading' {
+  if (length > 24) return 'heading';
+  return isMain && length <= 18 ? 'title' : 'amount';
+}
 
 const ColumnContext = createContext(COLUMNS.page);
 
@@ -68,12 +71,7 @@ export function Screen(props: ScreenProps): ReactElement {
               </View>
             )}
             <View className="flex-1">
-              <Text
-                role="heading"
-                aria-level={1}
-                variant={listed && title.length <= LONG_TITLE ? 'title' : 'amount'}
-                numberOfLines={2}
-              >
+              <Text role="heading" aria-level={1} variant={titleSize(title, listed)} numberOfLines={3}>
                 {title}
               </Text>
               {subtitle ? (
