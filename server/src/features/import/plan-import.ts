@@ -20,6 +20,8 @@ export interface ImportPlan {
 /** The phone is left out, since reading the cell has checked it and doing so is slow. */
 const RowRules = CustomerForm.omit({ whatsapp: true, tariffId: true });
 
+const FORM_FIELDS = CustomerForm.keyof().options;
+
 const BLANK = { address: '', meterNo: '', initialReading: 0, meterDigits: DEFAULT_METER_DIGITS };
 
 /** "Rumah-Tangga" and "rumah tangga" name one tariff. */
@@ -76,32 +78,9 @@ type Stated = Partial<CustomerForm> & Pick<CustomerForm, 'customerNo' | 'name'>;
 
 /** Only what the book says, so that a column it lacks wipes nothing. */
 function statedFields(customer: ListedCustomer, tariffId: string | undefined): Stated {
-  const {
-    customerNo,
-    name,
-    address,
-    whatsapp,
-    meterNo,
-    meterDigits,
-    status,
-    initialReading,
-    openingBalance,
-  } = customer;
-  const optional = {
-    address,
-    whatsapp,
-    meterNo,
-    meterDigits,
-    status,
-    initialReading,
-    openingBalance,
-    tariffId,
-  };
-  return {
-    customerNo,
-    name,
-    ...Object.fromEntries(Object.entries(optional).filter(([, value]) => value !== undefined)),
-  };
+  const row: Partial<CustomerForm> = { ...customer, tariffId };
+  const stated = FORM_FIELDS.filter((field) => row[field] !== undefined);
+  return Object.fromEntries(stated.map((field) => [field, row[field]])) as Stated;
 }
 
 /** The number stays as it was first written, with the zeros that a spreadsheet may since have dropped. */
