@@ -15,7 +15,7 @@ const INSTALLING = 'VILLAGE_WATER_BILLING_INSTALLING';
  * @param {NodeJS.ProcessEnv} env
  */
 function run(command, args, env = {}) {
-  // Standard output is kept for the command itself: `npm pack` prints only the tarball's name there.
+  // Standard output is left to the command itself, such as the tarball's name from `npm pack --silent`.
   const { status } = spawnSync(command, args, {
     cwd: ROOT,
     stdio: ['ignore', process.stderr, 'inherit'],

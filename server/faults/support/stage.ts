@@ -65,7 +65,9 @@ export type StagedServer = ServerProcess & { manager: Client };
 /** The built server on that stage, killed when the test ends. */
 export async function startOn({ env, token }: Stage, settings: Env = {}): Promise<StagedServer> {
   const server = await startServerProcess({ ...env, ...settings });
-  onTestFinished(async () => void (await server.stop('SIGKILL')));
+  onTestFinished(async () => {
+    await server.stop('SIGKILL');
+  });
   return { ...server, manager: new Client(server.url, token) };
 }
 
