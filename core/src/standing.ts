@@ -5,7 +5,7 @@ import { isUnusuallyHigh, photoDoubts, type Evidence, type ReviewReason } from '
 import { tentativeUsage, usageOf, type Sighting, type Usage } from './meter/usage';
 import { addMonths, later, periodOf, type Day, type Period } from './period';
 import { Refusal } from './refusal';
-import { priceLines, priceUsage, type PriceLine, type Prices } from './tariff';
+import { priceLines, priceUsage, type PriceLine } from './tariff';
 
 /** The reading side of where a customer stands. */
 export interface MeterStanding {
@@ -118,7 +118,7 @@ export function previewBill(
   const { usageM3, meterId } = usage;
   const { account: before, pending } = customer.standing;
   let account: Account;
-  let tariff: Prices = customer.tariff;
+  let tariff = customer.tariff;
   let penaltyAmount = 0;
   if (before.fillable?.period === period) {
     tariff = before.fillable.tariff;

@@ -6,7 +6,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import type { Client, Reply, Request } from '../testing/client';
 import { HOUSEHOLD, Village } from '../testing/village';
-import { localDay, localInstant, ZONES, type Zone } from './calendar';
+import { DAY_MS, localDay, localInstant, ZONES, type Zone } from './calendar';
 import { Dice } from './dice';
 import type { Prices, Terms } from './tally/account-book';
 import type { CustomerBook } from './tally/customer-book';
@@ -73,6 +73,12 @@ export class World {
 
   dayOf(instant: number): string {
     return localDay(instant, this.zone);
+  }
+
+  /** Whether a phone's time is too old to be believed. Null if milliseconds decide, which no replay could repeat. */
+  isTooOld(instant: number): boolean | null {
+    const beyond = this.instant - instant - 60 * DAY_MS;
+    return Math.abs(beyond) < 5 * 60_000 ? null : beyond > 0;
   }
 
   async billId(house: House, period: string): Promise<string> {

@@ -2,7 +2,7 @@ import { adjustBalance, refundCredit, reverseCash, takeCash } from '@core/api/pa
 import { createQr, MAX_QRIS_RUPIAH, settleFakeQr } from '@core/api/qris';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, plusDays } from '../calendar';
+import { plusDays } from '../calendar';
 import { penaltyOf, sum } from '../tally/account-book';
 import type { House, Step, World } from '../world';
 
@@ -49,7 +49,8 @@ export const payWithNoSignal: Step = async (world, house) => {
   world.delayed.push(async () => {
     const { bills } = house.book.account;
     const penaltiesBefore = sum(bills, penaltyOf);
-    const isTooOld = Date.parse(await village.now()) - Date.parse(body.paidAt) > 60 * DAY_MS;
+    const isTooOld = world.isTooOld(Date.parse(body.paidAt));
+    if (isTooOld === null) return;
     house.book.account.add({
       kind: 'payment',
       id: body.id,

@@ -11,7 +11,7 @@ import { setNextOcr } from '@core/api/system';
 import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { DAY_MS, monthOf, plusMonths } from '../calendar';
+import { monthOf, plusMonths } from '../calendar';
 import { previewedBalance } from '../phone-preview';
 import type { BookReading } from '../tally/meter-book';
 import type { House, Step, World } from '../world';
@@ -37,8 +37,8 @@ async function send(world: World, house: House, event: string, seen: BookReading
   const { village, terms } = world;
   const isForLastMonth = seen.period < monthOf(world.dayOf(seen.takenAt));
   const now = Date.parse(await village.now());
-  const isTooOld = now - seen.takenAt > 60 * DAY_MS;
-  if (isTooOld && isForLastMonth) return;
+  const isTooOld = world.isTooOld(seen.takenAt);
+  if (isTooOld === null || (isTooOld && isForLastMonth)) return;
   const reading = isTooOld ? { ...seen, takenAt: now, period: monthOf(terms.today) } : seen;
 
   const { id, value, rollover, isDoubtful } = seen;
