@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import { builtinModules } from 'node:module';
 import tseslint from 'typescript-eslint';
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'mobile-app/test/**'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'mobile-app/{test,queue-tests}/**'];
 const PLAIN_JS = ['**/*.{js,mjs,cjs}'];
 
 const SERVER = { regex: '^@server/|(^|/)server/src/', message: 'Share code with the server through core.' };

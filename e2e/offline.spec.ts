@@ -228,22 +228,25 @@ test('the app can be installed, and takes a new release between doors with its q
   village,
   openAs,
 }) => {
-  const customer = await village.addCustomer({ openingBalance: 40_000 });
+  await village.addCustomer();
   await openAs(village.officer, '/tasks');
   await readyForOffline(page);
   const devTools = await context.newCDPSession(page);
   const { errors, data } = await devTools.send('Page.getAppManifest');
   expect([errors, JSON.parse(data ?? '')]).toMatchObject([[], { display: 'standalone', start_url: '/' }]);
 
-  await page.goto(`/collect/${customer.id}?round=2027-01`);
-  await input(page, 'Jumlah dibayar').fill('15.000');
+  await part(page, 'task').click();
+  await button(page, 'Ketik').click();
+  await meterField(page).fill('135');
+  await input(page, 'Keterangan (wajib)').fill('Kaca buram');
   // The same worker under another address is, to the browser, a new release.
   await page.evaluate(() => void navigator.serviceWorker.register('/sw.js?release=2'));
   await expect
     .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null))
     .toBe(true);
   await context.setOffline(true);
-  await expect(await takeFullAmount(page)).toContainText('Rp15.000');
+  await button(page, 'Konfirmasi').click();
+  await expect(shown(page, 'Tersimpan di HP')).toBeVisible();
 
   const reloaded = page.waitForEvent('load');
   await button(page, 'Kembali ke Tugas').click();

@@ -1,6 +1,6 @@
 import { type Photo, uploadPhoto } from '@core/api/readings';
 import { onlineManager } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { call } from '@/services/api';
 import type { MeterPhoto } from '@/services/round/photo-limits';
@@ -11,13 +11,8 @@ const PATIENCE_MS = 5000;
 export type PhotoReading = { status: 'none' | 'reading' | 'unread' } | { status: 'read'; photo: Photo };
 
 /** Has the server read a photo. After a few seconds it stops promising an answer, though a late one still counts. */
-export function usePhotoReading(
-  customerId: string,
-  photo: MeterPhoto | null,
-  onValue: (value: number) => void,
-): PhotoReading {
+export function usePhotoReading(customerId: string, photo: MeterPhoto | null): PhotoReading {
   const [outcome, setOutcome] = useState<{ of: MeterPhoto; reading: PhotoReading } | null>(null);
-  const report = useEffectEvent(onValue);
 
   useEffect(() => {
     if (!photo) return;
@@ -31,7 +26,6 @@ export function usePhotoReading(
       clearTimeout(patience);
       if (abort.signal.aborted) return;
       setOutcome({ of: photo, reading: read ? { status: 'read', photo: read } : { status: 'unread' } });
-      if (read && read.ocrValue !== null) report(read.ocrValue);
     });
     return () => {
       clearTimeout(patience);

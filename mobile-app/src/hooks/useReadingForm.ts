@@ -1,10 +1,11 @@
 import { meterValue, note } from '@core/api/fields';
+import type { Photo } from '@core/api/readings';
 import type { RoundCustomer } from '@core/api/round';
 import { currentValue } from '@core/meter/meter';
 import type { Period } from '@core/period';
 import { Refusal } from '@core/refusal';
 import { meterFor } from '@core/standing';
-import { useState } from 'react';
+
 import { z } from 'zod';
 
 import { errorText } from '@/lib/error-text';
@@ -26,7 +27,16 @@ import { useSession } from './useSession';
 
 const Fields = z.object({ value: meterValue, note });
 
-type Values = { value: number | null; note: string; insists: boolean };
+type Values = {
+  /** Undefined until something is typed. Until then the field shows what the photo gave. */
+  value: number | null | undefined;
+  /** The photo's digits were on screen when typing began. */
+  isAided: boolean;
+  note: string;
+  insists: boolean;
+};
+
+const UNTOUCHED: Values = { value: undefined, isAided: false, note: '', insists: false };
 
 export type ReadingFormState = {
   form: Form<Values>;
@@ -34,7 +44,7 @@ export type ReadingFormState = {
   previous: number;
   /** Null until there is a value that the rules accept. */
   outlook: Outlook | null;
-  valueError: string | undefined;
+  valueField: { value: number | null; onChange: (value: number | null) => void; error: string | undefined };
   /** The value is below the previous one, and that has been pointed out. */
   offersInsisting: boolean;
   /** For a new photo, whose digits take the place of whatever is in the field. */
@@ -45,57 +55,50 @@ type ReadingFormOptions = {
   customer: RoundCustomer;
   period: Period;
   photo: MeterPhoto | null;
-  save: (draft: Draft<ReadingItem>, reading: PhotoReading) => Promise<void>;
+  save: (draft: Draft<ReadingItem>, found: Photo | null) => Promise<void>;
 };
 
 export function useReadingForm({ customer, period, photo, save }: ReadingFormOptions): ReadingFormState {
   const { isManager } = useSession();
-  const [suggestion, setSuggestion] = useState<{ of: MeterPhoto | null; value: number } | null>(null);
-  const suggested = suggestion?.of === photo ? suggestion.value : null;
+  const photoReading = usePhotoReading(customer.id, photo);
+  const read = photoReading.status === 'read' ? photoReading.photo : null;
+  const suggested = read?.ocrValue ?? null;
   const previous = currentValue(meterFor(customer.standing, period));
 
-  // What was typed before the answer came stays, and counts as typed unaided.
-  const photoReading = usePhotoReading(customer.id, photo, (value) => {
-    if (form.values.value !== null) return;
-    form.set({ value });
-    setSuggestion({ of: photo, value });
-  });
-
+  const valueOf = ({ value }: Values): number | null => (value === undefined ? suggested : value);
+  const wasAided = ({ value, isAided }: Values): boolean =>
+    value === undefined ? suggested !== null : isAided;
   const entryWith = (value: number, values: Values): ReadingEntry => ({
     period,
     value,
-    source: suggested === null ? 'manual' : 'officer',
+    source: wasAided(values) ? 'officer' : 'manual',
     note: values.note.trim(),
-    photo: photo && (photoReading.status === 'read' ? photoReading.photo : {}),
+    photo: photo && (read ?? {}),
     ...insistence(isManager, values.insists && value < previous),
   });
-  const judge = (values: Values): Outlook | Refusal | null => {
-    const { data: value } = meterValue.safeParse(values.value);
-    return value === undefined ? null : outlookOrRefusal(visitTo(customer), entryWith(value, values));
-  };
 
-  const form: Form<Values> = useForm({
+  const form = useForm({
     schema: Fields,
-    initial: { value: null, note: '', insists: false } as Values,
-    onSubmit: ({ value }, values) => {
-      const draft = draftReading(newId(), visitTo(customer), entryWith(value, values));
-      return save(draft, photoReading);
-    },
+    initial: UNTOUCHED,
+    toInput: (values) => ({ ...values, value: valueOf(values) }),
+    onSubmit: ({ value }, values) =>
+      save(draftReading(newId(), visitTo(customer), entryWith(value, values)), read),
   });
 
-  const judged = judge(form.values);
-  const refusal = judged instanceof Refusal ? judged : null;
-  const { value, insists } = form.values;
+  const { values } = form;
+  const value = valueOf(values);
+  const valid = meterValue.safeParse(value).data;
+  const judged = valid === undefined ? null : outlookOrRefusal(visitTo(customer), entryWith(valid, values));
   // A value on its way from "1" to "135" is no mistake yet. One that the photo gave is complete.
-  const valueError =
-    form.errorAt('value') ?? (refusal && value === suggested ? errorText(refusal) : undefined);
+  const early = judged instanceof Refusal && value === suggested ? errorText(judged) : undefined;
+  const error = form.errorAt('value') ?? early;
   return {
     form,
     photoReading,
     previous,
     outlook: judged instanceof Refusal ? null : judged,
-    valueError,
-    offersInsisting: value !== null && value < previous && (insists || valueError !== undefined),
-    clearValue: () => form.set({ value: null, insists: false }),
+    valueField: { value, error, onChange: (typed) => form.set({ value: typed, isAided: wasAided(values) }) },
+    offersInsisting: value !== null && value < previous && (values.insists || error !== undefined),
+    clearValue: () => form.set({ ...UNTOUCHED, note: values.note }),
   };
 }

@@ -1,6 +1,7 @@
 import { createReading, uploadPhoto } from '@core/api/readings';
 import { getRound, type RoundEntry } from '@core/api/round';
 import { openAccount } from '@core/ledger/account';
+import { meterOf } from '@core/meter/meter';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
@@ -53,7 +54,7 @@ const customer: RoundEntry = {
   receipts: [],
   standing: {
     account: openAccount(0),
-    meter: { value: 120, meterId: null, replacements: [], recent: [] },
+    meter: meterOf(120, [], []),
     beforeHeldPhoto: null,
     pending: [],
   },

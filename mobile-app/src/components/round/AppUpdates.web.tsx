@@ -3,6 +3,8 @@ import { useEffect, useState } from 'react';
 
 /** Screens with nothing typed on them, where a reload costs nothing. */
 const RESTING_PLACES = ['/', '/tasks'];
+/** A browser will not switch workers while the old one is still loading the screen. */
+const SETTLE_MS = 1500;
 
 /** Calls back with the way to switch, once a new release has been downloaded whole. */
 async function watchForRelease(onReady: (apply: () => void) => void): Promise<void> {
@@ -39,7 +41,9 @@ export function AppUpdates(): null {
   }, []);
 
   useEffect(() => {
-    if (isResting) release?.apply();
+    if (!isResting || !release) return;
+    const timer = setTimeout(release.apply, SETTLE_MS);
+    return () => clearTimeout(timer);
   }, [release, isResting]);
   return null;
 }

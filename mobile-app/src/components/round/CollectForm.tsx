@@ -21,11 +21,13 @@ const Fields = z
   .object({ amount: positiveRupiah, tendered: rupiah.nullable() })
   .refine(({ amount, tendered }) => (tendered ?? amount) >= amount, {
     path: ['tendered'],
-    message: 'invalid',
+    error: 'invalid',
   });
 
 /** Until it is edited the amount is undefined, and follows the balance as the copy is refreshed. */
 type Values = { amount: number | null | undefined; tendered: number | null };
+
+const UNTOUCHED: Values = { amount: undefined, tendered: null };
 
 type Method = 'cash' | 'qris';
 
@@ -51,7 +53,7 @@ export function CollectForm({
   const amountOf = ({ amount }: Values): number | null => (amount === undefined ? balance : amount);
   const form = useForm({
     schema: Fields,
-    initial: { amount: undefined, tendered: null } as Values,
+    initial: UNTOUCHED,
     toInput: (values) => ({ ...values, amount: amountOf(values) }),
     onSubmit: ({ amount, tendered }) => onCash(amount, (tendered ?? amount) - amount),
   });

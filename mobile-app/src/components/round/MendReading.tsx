@@ -16,6 +16,8 @@ import { LowerValueChoice } from './LowerValueChoice';
 
 const Fields = z.object({ value: meterValue, note, insists: z.boolean() });
 
+type Values = { value: number | null; note: string; insists: boolean };
+
 type MendReadingProps = { item: ReadingItem; customer: RoundCustomer; onClose: () => void };
 
 /** The reading keeps its id, its photo and the time at which it was taken. */
@@ -23,9 +25,9 @@ export function MendReading({ item, customer, onClose }: MendReadingProps): Reac
   const { t } = useTranslation();
   const { isManager } = useSession();
   const terms = useTerms();
-  const form = useForm({
+  const form = useForm<Values, typeof Fields>({
     schema: Fields,
-    initial: { value: item.payload.value as number | null, note: item.payload.note ?? '', insists: false },
+    initial: { value: item.payload.value, note: item.payload.note ?? '', insists: false },
     onSubmit: ({ value, note, insists }) => {
       const photo = item.hasPhoto ? { photoKey: item.payload.photoKey ?? undefined } : null;
       const entry = { ...entryOf(item), value, note, photo, ...insistence(isManager, insists) };

@@ -71,7 +71,7 @@ export function MeterCamera({ isAllowed, onPhoto, onType, onUnavailable }: Meter
 
   const deliver = (photo: Promise<MeterPhoto | null>): Promise<void> =>
     photo.then(
-      (taken) => void (taken && onPhoto(taken)),
+      (taken) => (taken ? onPhoto(taken) : undefined),
       (error: unknown) => setFailure(errorText(error)),
     );
 

@@ -20,7 +20,7 @@ type ReadingFieldsProps = {
 
 export function ReadingFields({ customer, period, hasPhoto, state }: ReadingFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { form, outlook, previous, valueError, offersInsisting } = state;
+  const { form, outlook, previous, valueField, offersInsisting } = state;
   const reasons = outlook?.reviewReasons ?? [];
 
   const isBelow = reasons.includes('below_previous');
@@ -32,8 +32,7 @@ export function ReadingFields({ customer, period, hasPhoto, state }: ReadingFiel
           suffix="m³"
           label={t('round.read.value', { period })}
           hint={t('round.read.valueHint', { digits: customer.meterDigits })}
-          {...form.field('value')}
-          error={valueError}
+          {...valueField}
         />
         {offersInsisting && (
           <LowerValueChoice meterDigits={customer.meterDigits} {...form.field('insists')} />
@@ -43,7 +42,7 @@ export function ReadingFields({ customer, period, hasPhoto, state }: ReadingFiel
             previousValue: outlook?.usage.previousValue ?? previous,
             carriedM3: outlook?.usage.carriedM3 ?? 0,
             rollover: false,
-            value: outlook && form.values.value,
+            value: outlook && valueField.value,
             usageM3: outlook && !isBelow ? outlook.usage.usageM3 : null,
           }}
         />

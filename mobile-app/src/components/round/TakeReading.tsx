@@ -38,7 +38,7 @@ export function TakeReading({ customer, periods, photo, onPhoto, onSave }: TakeR
     customer,
     period,
     photo,
-    save: (draft, reading) => onSave(draft, reading.status === 'read' ? reading.photo : null),
+    save: onSave,
   });
   const hasCamera = access !== 'denied' && !isCameraBroken;
 

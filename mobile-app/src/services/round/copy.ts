@@ -7,7 +7,7 @@ const COPY_VERSION = 1;
 const PREFIX = 'copy-';
 const HEAD = `${PREFIX}head.json`;
 /** Customers are filed by the last character of their id, so one change rewrites a sixteenth of the round. */
-const PARTS = [...'0123456789abcdef'];
+const PARTS = Array.from({ length: 16 }, (_, digit) => digit.toString(16));
 const PAGE_TIMEOUT_MS = 60_000;
 
 type Head = Pick<RoundPage, 'mark' | 'tariffs' | 'utility' | 'now'>;

@@ -14,11 +14,18 @@ function existing(name: string): File | null {
   return file.exists ? file : null;
 }
 
+/** Most of expo-file-system is synchronous, and throws where a caller expects a rejection. */
+function promised<Value>(work: () => Value): Promise<Value> {
+  return new Promise((resolve) => resolve(work()));
+}
+
 export const files: Files = {
-  names: async () =>
-    folder()
-      .list()
-      .map(({ name }) => name),
+  names: () =>
+    promised(() =>
+      folder()
+        .list()
+        .map(({ name }) => name),
+    ),
   readText: async (name) => existing(name)?.text() ?? null,
   async writeText(name, text) {
     const draft = new File(folder(), `${name}.part`);
@@ -26,12 +33,13 @@ export const files: Files = {
     draft.write(text);
     await draft.move(new File(folder(), name), { overwrite: true });
   },
-  async openPhoto(name) {
-    const file = existing(name);
-    return file && { uri: file.uri, name, type: 'image/jpeg' };
-  },
+  openPhoto: (name) =>
+    promised(() => {
+      const file = existing(name);
+      return file && { uri: file.uri, name, type: 'image/jpeg' };
+    }),
   async keepPhoto(name, photo) {
     await new File((photo as { uri: string }).uri).copy(new File(folder(), name), { overwrite: true });
   },
-  remove: async (name) => existing(name)?.delete(),
+  remove: (name) => promised(() => existing(name)?.delete()),
 };

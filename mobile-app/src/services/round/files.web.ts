@@ -5,7 +5,7 @@ import type { Files } from './ports';
 const store = createStore('round', 'files');
 
 // Without this a browser that is short of room may clear the queue along with its caches.
-void navigator.storage?.persist();
+if (isSecureContext) void navigator.storage.persist();
 
 export const files: Files = {
   names: () => keys<string>(store),

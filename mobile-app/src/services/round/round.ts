@@ -141,6 +141,10 @@ export class Round {
       this.publish({ isSyncing: true });
       failure = await this.exchange().catch((error: unknown) => error);
     }
+    this.finishSync(failure);
+  }
+
+  private finishSync(failure: unknown): void {
     if (this.isStopped) return;
     this.publish({ isSyncing: false, failure });
     this.failuresInRow = failure ? this.failuresInRow + 1 : 0;

@@ -52,12 +52,12 @@ async function pageAfter(tx: Tx, after: Position, limit: number): Promise<Omit<C
     .innerJoin('meters', 'meters.customerId', 'standings.customerId')
     .selectAll('customers')
     .select(['standings.revision', 'balance', 'account', 'state'])
-    .where(({ eb, refTuple, tuple }) =>
+    .where((eb) =>
       after.customerId
         ? eb(
-            refTuple('standings.revision', 'standings.customerId'),
+            eb.refTuple('standings.revision', 'standings.customerId'),
             '>',
-            tuple(after.revision, after.customerId),
+            eb.tuple(after.revision, after.customerId),
           )
         : eb('standings.revision', '>', after.revision),
     )
