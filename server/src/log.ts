@@ -17,7 +17,7 @@ function hasSafeMessage(error: Error, code: string): boolean {
 /** An error's kind and place, and nothing that it carries. */
 function describe(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
-  const code = String((error as NodeJS.ErrnoException).code ?? '');
+  const code = 'code' in error ? String(error.code) : '';
   const frames = (error.stack ?? '').replace(error.message, '').split('\n');
   return {
     type: error.constructor.name,

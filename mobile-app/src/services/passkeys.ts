@@ -15,24 +15,22 @@ export function canUsePasskeys(): boolean {
 }
 
 /** The library throws on import where the native module is missing, so it is loaded at first use. */
-async function askDevice<Answer>(ask: (device: typeof Passkeys) => Promise<Answer | null>): Promise<Answer> {
+async function askDevice(ask: (device: typeof Passkeys) => Promise<unknown>): Promise<object> {
   // Devices do not say whether the user cancelled or has no passkey.
   const answer = await import('react-native-passkeys').then(ask).catch(() => null);
   if (!answer) throw new Refusal('passkey_rejected');
-  return answer;
+  return { ...answer, type: 'public-key' };
 }
 
 export async function createPasskey(): Promise<void> {
   const options = (await call(startAddingPasskey)) as Parameters<typeof Passkeys.create>[0];
-  const { id, rawId, response } = await askDevice((device) => device.create(options));
-  await mutate(addPasskey, { body: { id, rawId, type: 'public-key', response: { ...response } } });
+  const credential = await askDevice((device) => device.create(options));
+  await mutate(addPasskey, { body: addPasskey.body.parse(credential) });
 }
 
 export async function signInWithPasskey(): Promise<void> {
   const options = await call(startPasskeySignIn);
-  const { id, rawId, response } = await askDevice((device) => device.get(options));
-  const { token } = await call(verifyPasskey, {
-    body: { id, rawId, type: 'public-key', response: { ...response } },
-  });
+  const credential = await askDevice((device) => device.get(options));
+  const { token } = await call(verifyPasskey, { body: verifyPasskey.body.parse(credential) });
   await startSession(token);
 }

@@ -73,7 +73,7 @@ test('restoring an older backup repeats every kind of erasure made since', async
   await server.close();
 
   // Twice, since the log must outlive a restore.
-  for (const _ of [1, 2]) {
+  for (let turn = 0; turn < 2; turn++) {
     expect(await restore(readSettings(server.env), backup, { overwrite: true })).toMatchObject({
       erasuresRepeated: 5,
     });

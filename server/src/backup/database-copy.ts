@@ -55,16 +55,19 @@ function postgresCopy(connectionString: string): DatabaseCopy {
   url.password = '';
 
   async function run(program: string, ...args: string[]): Promise<void> {
-    await promisify(execFile)(program, args, { env }).catch((cause: { code?: unknown; stderr?: string }) => {
-      const reason = cause.code === 'ENOENT' ? "install PostgreSQL's client programs" : cause.stderr?.trim();
+    await promisify(execFile)(program, args, { env }).catch((cause: unknown) => {
+      const { code, stderr } = cause as { code?: unknown; stderr?: string };
+      const reason = code === 'ENOENT' ? "install PostgreSQL's client programs" : stderr?.trim();
       throw new OperatorError(`${program} failed: ${reason}`, { cause });
     });
   }
 
   async function query<Row extends object>(statement: string): Promise<Row[]> {
     const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
-    await client.connect().catch((cause: Error) => {
-      throw new OperatorError(`Setting DATABASE_URL: it cannot be used (${cause.message}).`, { cause });
+    await client.connect().catch((cause: unknown) => {
+      throw new OperatorError(`Setting DATABASE_URL: it cannot be used (${(cause as Error).message}).`, {
+        cause,
+      });
     });
     return (await client.query<Row>(statement).finally(() => client.end())).rows;
   }

@@ -1,4 +1,5 @@
 import { sql, type Kysely } from 'kysely';
+import { fstatSync, readSync, writeSync } from 'node:fs';
 import { open, type FileHandle } from 'node:fs/promises';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Tables } from './tables';
@@ -62,9 +63,9 @@ export class SqliteScrubber implements Scrubber {
     const file = await (this.handle ??= open(this.path, 'r+'));
     const pageSize = Number(await pragma(this.db, 'page_size'));
     const pages = Buffer.alloc(PAGES_AT_ONCE * pageSize);
-    for (let position = 0; position < (await file.stat()).size; position += pages.length) {
+    for (let position = 0; position < fstatSync(file.fd).size; position += pages.length) {
       if (position >= MAX_PAGES * pageSize) throw new RangeError('The database is too large to scrub.');
-      const isDone = await this.alone(() => clearGaps(file, pages, pageSize, position));
+      const isDone = await this.alone(() => clearGaps(file.fd, pages, pageSize, position));
       if (!isDone) return false;
       await nextTurn();
     }
@@ -77,36 +78,34 @@ export class SqliteScrubber implements Scrubber {
   }
 
   /** With the journal empty and the write lock held, the file is the whole database and nothing changes it. */
-  private alone(change: () => Promise<boolean>): Promise<boolean> {
+  private alone(change: () => boolean): Promise<boolean> {
     return this.db.connection().execute(async (db) => {
       if (!(await emptyJournal(db))) return false;
       await sql`begin immediate`.execute(db);
-      const hasChanged = await change().finally(() => sql`rollback`.execute(db));
-      // A cached page would bring its old gap back when it is next written.
-      if (hasChanged) await pragma(db, 'shrink_memory');
+      let hasChanged = true;
+      try {
+        hasChanged = change();
+      } finally {
+        await sql`rollback`.execute(db);
+        // A cached page would bring its old gap back when it is next written.
+        if (hasChanged) await pragma(db, 'shrink_memory');
+      }
       return true;
     });
   }
 }
 
-async function clearGaps(
-  file: FileHandle,
-  pages: Buffer,
-  pageSize: number,
-  position: number,
-): Promise<boolean> {
-  const { bytesRead } = await file.read(pages, 0, pages.length, position);
+/** Synchronous, like SQLite's own reads and writes: the database waits for it in any case. */
+function clearGaps(fd: number, pages: Buffer, pageSize: number, position: number): boolean {
+  const bytesRead = readSync(fd, pages, 0, pages.length, position);
   const zeros = Buffer.alloc(pageSize);
-  const writes: Promise<unknown>[] = [];
+  let hasChanged = false;
   for (let offset = 0; offset + pageSize <= bytesRead; offset += pageSize) {
     const page = pages.subarray(offset, offset + pageSize);
     const [start, end] = gapOf(page);
-    if (start < end && page.compare(zeros, start, end, start, end) !== 0) {
-      writes.push(file.write(zeros, 0, end - start, position + offset + start));
-    }
+    if (start >= end || page.compare(zeros, start, end, start, end) === 0) continue;
+    writeSync(fd, zeros, 0, end - start, position + offset + start);
+    hasChanged = true;
   }
-  // Every write must have ended before the lock is let go, also when one of them fails.
-  await Promise.allSettled(writes);
-  await Promise.all(writes);
-  return writes.length > 0;
+  return hasChanged;
 }

@@ -22,15 +22,14 @@ import { useForm } from '@/hooks/useForm';
 import { useSession } from '@/hooks/useSession';
 import { mutate } from '@/services/queries';
 
+type Terms = { name: string; dueDay: number | null; latePenalty: number | null };
+
 function TermsSheet({ utility, onClose }: { utility: Utility; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const initial: Terms = { name: utility.name, dueDay: utility.dueDay, latePenalty: utility.latePenalty };
   const form = useForm({
     schema: updateUtility.body,
-    initial: {
-      name: utility.name,
-      dueDay: utility.dueDay as number | null,
-      latePenalty: utility.latePenalty as number | null,
-    },
+    initial,
     onSubmit: (body) => mutate(updateUtility, { body }).then(onClose),
   });
   return (

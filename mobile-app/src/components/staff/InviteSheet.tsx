@@ -1,4 +1,5 @@
-import { inviteUser, type Role } from '@core/api/accounts';
+import { inviteUser } from '@core/api/accounts';
+import type { InputOf } from '@core/api/endpoint';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,9 +13,10 @@ import { RoleChoices } from './RoleChoices';
 
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const initial: InputOf<typeof inviteUser, 'body'> = { id: newId(), name: '', email: '', role: 'officer' };
   const form = useForm({
     schema: inviteUser.body,
-    initial: { id: newId(), name: '', email: '', role: 'officer' as Role },
+    initial,
     onSubmit: async (body) => {
       await mutate(inviteUser, { body });
       toast(t('accounts.staff.invited', { name: body.name }));

@@ -159,7 +159,7 @@ test('a token renews with use, expires when unused, and ends at sign-out', async
   const [used, idle, leaving] = [await signIn(email), await signIn(email), await signIn(email)];
   await leaving.call(signOut);
   expect(await leaving.refusal(getMe)).toMatchObject({ status: 401 });
-  for (const _ of [1, 2]) {
+  for (let turn = 0; turn < 2; turn++) {
     wait(44 * DAY);
     expect((await used.attempt(getMe)).status).toBe(200);
   }

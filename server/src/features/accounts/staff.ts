@@ -2,6 +2,7 @@ import type { OutputOf } from '@core/api/endpoint';
 import type { updateUser } from '@core/api/staff';
 import { Refusal } from '@core/refusal';
 import type { Row } from '../../db/tables';
+import type { SharedTables } from '../../db/tables/accounts';
 import { flag } from '../../db/tables/columns';
 import { found } from '../../http/errors';
 import type { Tx, View } from '../../scope';
@@ -10,7 +11,7 @@ import { endSessions } from './sessions';
 
 /** The same transaction, for sessions and passkeys, which belong to a user and not to a utility. */
 export function acrossUtilities(tx: Tx): Db {
-  return tx.db.withoutPlugins() as unknown as Db;
+  return tx.db.withoutPlugins().withTables<Pick<SharedTables, keyof SharedTables>>();
 }
 
 export async function findUser({ db }: View, id: string): Promise<Row<'users'>> {

@@ -1,6 +1,10 @@
+import pLimit from 'p-limit';
 import type { Storage } from '../../storage';
 
 const FILES_AT_ONCE = 200;
+
+/** So that the job does not repeat the work of a call that is still at it. */
+const inTurn = pLimit(1);
 
 export async function removeDoomedPhotos({ database, photos }: Storage): Promise<void> {
   const db = database.unscoped;
@@ -17,7 +21,11 @@ export async function removeDoomedPhotos({ database, photos }: Storage): Promise
  * The part of an erasure that no transaction can hold: the log, the photo files and the database's old bytes.
  * Each step can be done twice, so after a crash it simply runs again.
  */
-export async function finishErasures(storage: Storage): Promise<void> {
+export function finishErasures(storage: Storage): Promise<void> {
+  return inTurn(() => finish(storage));
+}
+
+async function finish(storage: Storage): Promise<void> {
   const db = storage.database.unscoped;
   const unfinished = await db
     .selectFrom('erasures')
