@@ -50,7 +50,7 @@ export function closedReason(
   return period < later(terms.firstPeriod, addedIn) ? 'before_first_period' : null;
 }
 
-export function assertReadable(customer: ReadCustomer, terms: BillingTerms, period: Period): void {
+function assertReadable(customer: ReadCustomer, terms: BillingTerms, period: Period): void {
   const reason = closedReason(customer, terms, period);
   if (reason) throw new Refusal(reason, { period });
 }

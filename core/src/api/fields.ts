@@ -4,7 +4,11 @@ import { isTimezone } from '../period';
 import { toE164 } from '../phone';
 
 export const id = z.guid();
-export const instant = z.iso.datetime({ offset: true });
+/** ISO 8601 with a zone, with or without seconds. */
+export const instant = z.union([
+  z.iso.datetime({ offset: true }),
+  z.iso.datetime({ offset: true, precision: -1 }),
+]);
 export const day = z.iso.date();
 export const period = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/);
 export const timezone = z.string().max(64).refine(isTimezone, 'not_timezone');

@@ -38,7 +38,7 @@ export interface Drafted {
 const DAYS_TO_PAY = 7;
 
 /** The due day of the month after, but always with a week to pay. */
-export function dueDateOf(period: Period, dueDay: number, today: Day): Day {
+function dueDateOf(period: Period, dueDay: number, today: Day): Day {
   return later(`${addMonths(period, 1)}-${String(dueDay).padStart(2, '0')}`, addDays(today, DAYS_TO_PAY));
 }
 

@@ -82,6 +82,12 @@ export function settle(ledger: Ledger): Settled {
   const payments = ledger.payments.filter((payment) => !reversed.has(payment.id));
   // A waived penalty stays on its bill: taking it back as well would forgive it twice.
   const waived = new Set(ledger.entries.map((entry) => entry.billId));
+  // Raising a bill gives a new week to pay, but a penalty is still judged by the date that was missed.
+  const missedDates = new Map(
+    ledger.bills
+      .flatMap(({ isVoid, penalties }) => (isVoid ? [] : penalties))
+      .map((late) => [late.period, late.dueDate]),
+  );
   const lines = [...ledger.bills, ...payments, ...ledger.entries].sort((a, b) => a.seq - b.seq);
 
   let account = openAccount(ledger.openingBalance);
@@ -109,9 +115,8 @@ export function settle(ledger: Ledger): Settled {
     } else if (line.isVoid) {
       bills.set(line.id, { ...VOID_FIGURES, penalties: [] });
     } else {
-      const bill = waived.has(line.id)
-        ? line
-        : { ...line, penalties: penaltiesOwed(line, account, payments) };
+      const penalties = waived.has(line.id) ? line.penalties : penaltiesOwed(line, account, payments);
+      const bill = { ...line, penalties, dueDate: missedDates.get(line.period) ?? line.dueDate };
       issued.push({ bill, balanceAtIssue: account.balance });
       charges.push({
         seq: bill.seq,

@@ -1,11 +1,11 @@
 import { previewOf } from '@core/api/endpoint';
-import type { Effect, Endpoint, OutputOf, ParamsOf } from '@core/api/endpoint';
+import type { Endpoint, OutputOf, ParamsOf } from '@core/api/endpoint';
 import { MAX_PHOTO_BYTES } from '@core/api/readings';
-import { sum } from '@core/money';
 import { Refusal } from '@core/refusal';
 import type { FastifyContextConfig, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Readable } from 'node:stream';
 import type { z } from 'zod';
+import { effectOf } from '../effect';
 import type { Caller } from '../features/accounts/sessions';
 import { openScope, type Scope, type Tx } from '../scope';
 import type { Services } from '../services';
@@ -37,30 +37,6 @@ interface RouteOptions {
 }
 
 const PHOTO_LIMIT: UploadLimit = { maxBytes: MAX_PHOTO_BYTES, refusal: 'image_too_large' };
-
-/** Carries a preview's result out of the transaction, which throwing rolls back. */
-class Previewed extends Error {
-  constructor(readonly effect: Effect) {
-    super('preview');
-  }
-}
-
-async function effectOf(scope: Scope, action: (tx: Tx) => Promise<unknown>): Promise<Effect> {
-  try {
-    return await scope.write(async (tx) => {
-      await action(tx);
-      const balances = [...tx.balances.values()];
-      throw new Previewed({
-        customers: balances.length,
-        balanceBefore: sum(balances, (balance) => balance.before),
-        balanceAfter: sum(balances, (balance) => balance.after),
-      });
-    });
-  } catch (error) {
-    if (error instanceof Previewed) return error.effect;
-    throw error;
-  }
-}
 
 /** Turns core's endpoint definitions into routes. */
 export class Api {

@@ -101,6 +101,21 @@ describe('prices', () => {
     expect(await village.manager.call(repriceBills, { body })).toEqual({ repriced: 0 });
     expect([await village.balance(id), await village.balance(settled.id)]).toEqual([35_500, 0]);
   });
+
+  test('repricing reaches every bill of a month that takes several transactions', async () => {
+    const { village } = await openVillage();
+    for (let count = 1; count < 45; count++) await village.addCustomer();
+    await village.setClock('2027-02-02');
+    await village.manager.call(updateTariff, { params: { id: village.tariffId }, body: { adminFee: 6000 } });
+    const body = { period: '2027-01' };
+    expect(await village.manager.call(previewOf(repriceBills), { body })).toEqual({
+      customers: 45,
+      balanceBefore: 225_000,
+      balanceAfter: 270_000,
+    });
+    expect(await village.manager.call(repriceBills, { body })).toEqual({ repriced: 45 });
+    expect((await village.manager.call(getDashboard)).arrearsTotal).toBe(270_000);
+  });
 });
 
 describe('the due date', () => {

@@ -1,14 +1,16 @@
 import { getBill, listBills, repriceBills, voidBill } from '@core/api/bills';
+import { previewOf } from '@core/api/endpoint';
 import { period as periodSchema } from '@core/api/fields';
 import { getRun, listRuns, startRun } from '@core/api/runs';
 import { Refusal } from '@core/refusal';
 import type { Feature } from '../../http/api';
 import { found } from '../../http/errors';
-import { repriceUnpaid, voidNotRead } from './amend-bills';
 import { billInDetail, billsPage } from './bill-queries';
 import { runAllDue, runThrough } from './due-runs';
+import { previewRepricing, repriceUnpaid } from './reprice-bills';
 import { retryFailures } from './run-month';
 import { describeRun, runInDetail, runsPage } from './run-queries';
+import { voidNotRead } from './void-bill';
 
 export const billing: Feature = (api, services) => {
   const { jobs, log } = services;
@@ -17,7 +19,8 @@ export const billing: Feature = (api, services) => {
   api.add(listBills, ({ scope, query }) => billsPage(scope, query));
   api.add(getBill, ({ scope, params }) => billInDetail(scope, params.id));
   api.addWithPreview(voidBill, (tx, { params, body }) => voidNotRead(tx, params.id, body.reason));
-  api.addWithPreview(repriceBills, async (tx, { body }) => ({ repriced: await repriceUnpaid(tx, body) }));
+  api.add(repriceBills, async ({ scope, body }) => ({ repriced: await repriceUnpaid(scope, body) }));
+  api.add(previewOf(repriceBills), ({ scope, body }) => previewRepricing(scope, body));
 
   api.add(listRuns, ({ scope, query }) => runsPage(scope, query));
   api.add(getRun, ({ scope, params }) =>

@@ -6,7 +6,7 @@ import { Village } from '../../testing/village';
 
 test('the stand-in clock runs on from where it is set, forward or back', async () => {
   const anyone = new Client((await openTestServer()).app);
-  for (const now of ['2031-05-01T00:00:00Z', '2026-03-01T07:00:00+07:00']) {
+  for (const now of ['2031-05-01T00:00:00Z', '2026-03-01T07:00+07:00']) {
     await anyone.call(setClock, { body: { now } });
     const health = await anyone.call(getHealth);
     expect(health.demo).toBe(true);
