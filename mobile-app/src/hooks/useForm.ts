@@ -35,6 +35,11 @@ export type Form<Values, Output = unknown> = {
   submit: () => Promise<void>;
 };
 
+/** Starts a number field at a value, while allowing for its being emptied. */
+export function typedNumber(value: number | null): number | null {
+  return value;
+}
+
 function issueText(issue: z.core.$ZodIssue, t: TFunction): string {
   if (issue.input === null || issue.input === undefined || issue.input === '') return t('fields.required');
   if (Number.isNaN(issue.input)) return t('fields.not_whole');

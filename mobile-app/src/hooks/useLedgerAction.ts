@@ -28,7 +28,7 @@ export type LedgerAction<Values> = { form: Form<Values>; preview: EffectPreview 
 export function useLedgerAction<E extends Endpoint, Values extends object>(
   options: ActionOptions<E, Values>,
 ): LedgerAction<Values> {
-  const { params, initial, toInput = (values): object => values, onDone } = options;
+  const { params, initial, toInput = (values: Values): object => values, onDone } = options;
   const { t } = useTranslation();
   const { body: schema } = options.endpoint;
   const endpoint: Endpoint = options.endpoint;

@@ -5,7 +5,7 @@ import { toast } from '@/lib/toast';
 import type { SharedFile } from './share';
 
 export async function shareText(text: string): Promise<void> {
-  if (!navigator.share) {
+  if (typeof navigator.share !== 'function') {
     await navigator.clipboard.writeText(text);
     toast(t('common.copied'));
     return;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NumberField, TextField } from '@/components/ui';
+import { typedNumber } from '@/hooks/useForm';
 import { useFormat } from '@/hooks/useFormat';
 import { useLedgerAction } from '@/hooks/useLedgerAction';
 import { joinFacts } from '@/lib/join-facts';
@@ -18,7 +19,7 @@ export function CorrectSheet({ reading, meterDigits, onClose }: CorrectSheetProp
   const action = useLedgerAction({
     endpoint: correctReading,
     params: { id: reading.id },
-    initial: { value: reading.value as number | null, rollover: reading.rollover, note: '' },
+    initial: { value: typedNumber(reading.value), rollover: reading.rollover, note: '' },
     onDone: onClose,
   });
   const { field, values } = action.form;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateField, Notice, NumberField, TextField } from '@/components/ui';
+import { typedNumber } from '@/hooks/useForm';
 import { useFormat } from '@/hooks/useFormat';
 import { useLedgerAction } from '@/hooks/useLedgerAction';
 import { newId } from '@/lib/id';
@@ -27,10 +28,10 @@ export function EventSheet({ type, customer, meterValue, onClose }: EventSheetPr
       id: newId(),
       date: today,
       note: '',
-      oldMeterFinalReading: null as number | null,
-      meterStartReading: 0 as number | null,
+      oldMeterFinalReading: typedNumber(null),
+      meterStartReading: typedNumber(0),
       meterNo: customer.meterNo,
-      meterDigits: customer.meterDigits as number | null,
+      meterDigits: typedNumber(customer.meterDigits),
     },
     toInput: ({ id, date, note, ...meter }) => ({ id, type, date, note, ...(isReplacement && meter) }),
     onDone: onClose,

@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateField, MoneyField, Pills, Select } from '@/components/ui';
+import { typedNumber } from '@/hooks/useForm';
 import { useFormat } from '@/hooks/useFormat';
 import { useLedgerAction } from '@/hooks/useLedgerAction';
 import { newId } from '@/lib/id';
@@ -15,7 +16,6 @@ import { now } from '@/services/server-store';
 import { ActionSheet, ReasonField } from './ActionSheet';
 
 type SheetProps = { customer: Customer; onClose: () => void };
-type Amount = number | null;
 
 const DIRECTIONS = ['down', 'up'] as const;
 
@@ -26,8 +26,8 @@ export function AdjustSheet({ customer, onClose }: SheetProps): ReactElement {
     params: { id: customer.id },
     initial: {
       id: newId(),
-      direction: 'down' as (typeof DIRECTIONS)[number],
-      amount: null as Amount,
+      direction: 'down',
+      amount: typedNumber(null),
       reason: '',
     },
     // The choice gives the sign, so a typed minus cannot turn "lower it" into a charge.
@@ -61,7 +61,7 @@ export function PaperCashSheet({ customer, onClose }: SheetProps): ReactElement 
       customerId: customer.id,
       method: 'cash',
       paidAt: now().toISOString(),
-      amount: null as Amount,
+      amount: typedNumber(null),
       paidOn: today,
     },
     onDone: onClose,
@@ -85,7 +85,7 @@ export function RefundSheet({ customer, onClose }: SheetProps): ReactElement {
   const action = useLedgerAction({
     endpoint: refundCredit,
     params: { id: customer.id },
-    initial: { id: newId(), amount: -customer.balance as Amount, reason: '' },
+    initial: { id: newId(), amount: typedNumber(-customer.balance), reason: '' },
     onDone: onClose,
   });
   return (

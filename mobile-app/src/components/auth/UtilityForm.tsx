@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, MoneyField, Notice, NumberField, Select, Submit, TextField } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
+import { typedNumber, useForm } from '@/hooks/useForm';
 import { useFormat } from '@/hooks/useFormat';
 import { newId } from '@/lib/id';
 import { call } from '@/services/api';
@@ -34,8 +34,8 @@ export function UtilityForm({ me, onBack }: { me: Me; onBack: () => void }): Rea
       managerName: me.user.name,
       timezone,
       firstPeriod: thisMonth,
-      dueDay: 20 as number | null,
-      latePenalty: 0 as number | null,
+      dueDay: typedNumber(20),
+      latePenalty: typedNumber(0),
       setupCode: '',
     },
     onSubmit: (body) => call(createUtility, { body }).then(refreshSession),

@@ -25,7 +25,7 @@ import {
   Text,
   TextField,
 } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
+import { typedNumber, useForm } from '@/hooks/useForm';
 import { newId } from '@/lib/id';
 import { toast } from '@/lib/toast';
 import { mutate } from '@/services/queries';
@@ -58,7 +58,7 @@ export function CustomerEditor({
       tariffId: customer?.tariffId ?? (offered.length === 1 ? offered[0]?.id : undefined) ?? '',
       status: customer?.status ?? 'active',
       meterNo: customer?.meterNo ?? '',
-      meterDigits: (customer?.meterDigits ?? DEFAULT_METER_DIGITS) as number | null,
+      meterDigits: typedNumber(customer?.meterDigits ?? DEFAULT_METER_DIGITS),
       initialReading: customer?.initialReading ?? null,
       openingBalance: customer ? Math.abs(customer.openingBalance) : null,
       openingIsCredit: (customer?.openingBalance ?? 0) < 0,

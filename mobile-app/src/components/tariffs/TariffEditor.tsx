@@ -35,10 +35,10 @@ function blankTariff(): Typed {
 
 export function TariffEditor({ tariff }: { tariff?: Tariff }): ReactElement {
   const { t } = useTranslation();
-  const initial: Typed = tariff ?? blankTariff();
+
   const form = useForm({
     schema: TariffForm,
-    initial,
+    initial: tariff ?? blankTariff(),
     onSubmit: async (prices, { id, active }) => {
       if (tariff) await mutate(updateTariff, { params: { id }, body: { ...prices, active } });
       else await mutate(createTariff, { body: { ...prices, id } });

@@ -52,7 +52,9 @@ export function List<Item>({
       refreshing={pulling}
       onRefresh={pull}
       initialNumToRender={16}
-      onEndReached={() => void (query.hasMore && !query.error && query.loadMore?.())}
+      onEndReached={() => {
+        if (query.hasMore && !query.error) query.loadMore?.();
+      }}
       contentContainerClassName={column}
       contentContainerStyle={{ paddingBottom: bottom }}
       ListHeaderComponent={
