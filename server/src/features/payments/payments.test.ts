@@ -1,4 +1,4 @@
-import { getBill } from '@core/api/bills';
+import { getBill, repriceBills } from '@core/api/bills';
 import { getDashboard } from '@core/api/dashboard';
 import { previewOf } from '@core/api/endpoint';
 import {
@@ -10,6 +10,7 @@ import {
   takeCash,
 } from '@core/api/payments';
 import { correctReading } from '@core/api/readings';
+import { updateTariff } from '@core/api/tariffs';
 import { getMe } from '@core/api/accounts';
 import { describe, expect, test } from 'vitest';
 import { openVillage } from '../../testing/open-village';
@@ -332,4 +333,14 @@ describe('after a refund', () => {
     expect(await village.balance(id)).toBe(50_000);
     expect((await village.pay(id, 50_000)).covered).toMatchObject([{ amount: 40_000 }, { amount: 10_000 }]);
   });
+});
+
+test('raising an overdue bill does not take its penalty back', async () => {
+  const { village, id } = await billedFor(1, { latePenalty: 5000 }, { openingBalance: 10_000 });
+  await village.setClock('2027-02-22');
+  await village.pay(id, 45_000);
+  await village.read(id, 150);
+  await village.manager.call(updateTariff, { params: { id: village.tariffId }, body: { adminFee: 6000 } });
+  await village.manager.call(repriceBills, { body: { period: '2027-01' } });
+  expect(await fieldOf(village, id, 'charge')).toEqual([41_000, 45_000]);
 });
