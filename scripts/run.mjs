@@ -61,7 +61,21 @@ function handOver(args) {
   program.on('exit', (status) => process.exit(status ?? 1));
 }
 
+/** Given a git URL with `--global`, npm links its temporary clone into place and then deletes the clone. */
+function refuseBrokenInstall() {
+  const {
+    _PACOTE_NO_PREPARE_: gitUrl,
+    npm_config_global: global,
+    npm_config_install_links: copies,
+  } = process.env;
+  if (!gitUrl || global !== 'true' || copies === 'true') return;
+  console.error('npm cannot install this globally from a git URL. Leave out --global, or take two steps:');
+  console.error('  npm pack GIT_URL && npm install --global ./village-water-billing-*.tgz');
+  process.exit(1);
+}
+
 if (!process.env[INSTALLING]) {
+  refuseBrokenInstall();
   installWhatIsMissing();
   run(process.execPath, ['--import', 'tsx', 'scripts/build.ts']);
   if (process.argv.length > 2) handOver(process.argv.slice(2));
