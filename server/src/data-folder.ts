@@ -49,7 +49,7 @@ export function wrongMode(place: string, isDemo: boolean): OperatorError {
   );
 }
 
-export function modeFile(folder: string, isDemo: boolean): string {
+function modeFile(folder: string, isDemo: boolean): string {
   return join(folder, isDemo ? 'stand-in-data' : 'real-data');
 }
 

@@ -12,7 +12,8 @@ const customer = {
 };
 
 test('credit is kept for a refund, and a notice that fails lets the manager say they told the resident', async () => {
-  const seen = answer(eraseCustomer, () => (seen.length === 1 ? refusal('notice_failed') : undefined));
+  const replies = [refusal('notice_failed')];
+  const seen = answer(eraseCustomer, () => replies.shift());
   const onClose = jest.fn();
   const status = {
     stage: 'intact',
