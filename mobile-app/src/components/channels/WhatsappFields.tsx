@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Checkbox, LeaveGuard, Notice, NumberField, Submit } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
+import { typedNumber, useForm } from '@/hooks/useForm';
 import { toast } from '@/lib/toast';
 import { mutate } from '@/services/queries';
 
@@ -19,7 +19,7 @@ export function WhatsappFields({ saved }: { saved: Channels['whatsapp'] }): Reac
       accessToken: '',
       appSecret: '',
       verifyToken: '',
-      dailyLimit: saved?.dailyLimit ?? 250,
+      dailyLimit: typedNumber(saved?.dailyLimit ?? 250),
       hasConsent: isSaved,
     },
     onSubmit: async (body) => {
