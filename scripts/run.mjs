@@ -1,4 +1,5 @@
 // The way in for npm's scripts. It runs before anything is installed, so it is plain JavaScript on Node alone.
+// They `exec` it so that a SIGTERM sent to npm arrives here. What follows `||` is for Windows, which has no `exec`.
 import { spawn, spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
