@@ -8,7 +8,7 @@ import { shown } from './screen';
 export const METER_PHOTO = packagePath('server', 'assets', 'sample-meters', '00135.jpg');
 
 /** Chromium plays a JPEG as its camera if the file is named as a film. */
-export function cameraFlags(): string[] {
+function cameraFlags(): string[] {
   const film = packagePath('dist', 'camera.mjpeg');
   mkdirSync(packagePath('dist'), { recursive: true });
   // Moved into place, since another worker's browser may be playing it.

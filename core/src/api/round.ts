@@ -55,6 +55,9 @@ const standing: z.ZodType<Standing, Standing> = z.object({
 export const RoundEntry = Customer.extend({
   addedIn: z.string(),
   activeSince: z.string(),
+  /** From core's `searchTextOf` and `walkingKeyOf`. Folding thousands of names would slow a cheap phone's start. */
+  searchText: z.string(),
+  walkingKey: z.string(),
   standing,
   /** The numbers of the recent cash receipts that `standing` counts, so that a phone does not count them again. */
   receipts: z.array(z.string()),

@@ -1,7 +1,8 @@
 import type { Utility } from '@core/api/accounts';
 import type { RoundCustomer } from '@core/api/round';
 import type { Day } from '@core/period';
-import { useMemo } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Loadable } from '@/components/ui';
@@ -21,6 +22,15 @@ export function useRoundState<Value>(select: (state: RoundState) => Value): Valu
   return useStore(roundStore, select);
 }
 
+/** Null until there is a copy. A list under another screen keeps what it had, so that it does not slow a save. */
+export function useListedCustomers(): RoundState['customers'] | null {
+  const isFocused = useIsFocused();
+  const live = useRoundState(({ copy, customers }) => (isFocused && copy ? customers : null));
+  const [listed, setListed] = useState(live);
+  if (live && live !== listed) setListed(live);
+  return live ?? listed;
+}
+
 /** With a copy on the phone a failed refresh is no error: `CopyAge` says how old the copy is. */
 export function useFromCopy<Data>(data: Data | undefined): Loadable<Data> {
   const error = useRoundState(({ copy, isSyncing, failure }) => (copy || isSyncing ? null : failure));
@@ -30,8 +40,8 @@ export function useFromCopy<Data>(data: Data | undefined): Loadable<Data> {
 /** Searches the phone's copy, so it needs no signal. Balances count what is queued. */
 export function useRoundCustomers(filter: CustomerFilter = {}): Loadable<RoundCustomer[]> {
   const { q, status, tariffId } = filter;
-  const customers = useRoundState((state) => (state.copy ? state.customers : null));
-  const sorted = useMemo(() => customers && inNameOrder(customers.values()), [customers]);
+  const customers = useListedCustomers();
+  const sorted = customers && inNameOrder(customers);
   const found = useMemo(
     () => sorted && searchCustomers(sorted, { q, status, tariffId }),
     [sorted, q, status, tariffId],

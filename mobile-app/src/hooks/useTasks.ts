@@ -7,15 +7,16 @@ import { useStore } from 'zustand';
 import { syncNow } from '@/services/round/device';
 import { routeChoice } from '@/services/round/route-choice';
 import {
-  atAddress,
   inWalkingOrder,
+  livesAt,
   nextAfter,
   type Progress,
   progressIn,
   roundPeriods,
+  taskOf,
 } from '@/services/round/tasks';
 
-import { useRoundState, useTerms, useToday } from './useRound';
+import { useListedCustomers, useRoundState, useTerms, useToday } from './useRound';
 
 export type Tasks = Progress & {
   /** This month, and last month while some of it can still be read. */
@@ -26,26 +27,31 @@ export type Tasks = Progress & {
 };
 
 /** Who is still to be read, in walking order. Undefined until the round is on this phone. */
-export function useTasks(wanted?: Period): Tasks | undefined {
-  const customers = useRoundState((state) => (state.copy ? state.customers : null));
+export function useTasks(): Tasks | undefined {
+  const customers = useListedCustomers();
   const terms = useTerms();
   const today = useToday();
   const { address, period } = useStore(routeChoice);
   const rounds = useMemo(() => {
-    const ordered = inWalkingOrder(customers?.values() ?? []);
+    const ordered = customers ? inWalkingOrder(customers) : [];
     return roundPeriods(today)
       .map((month) => progressIn(ordered, terms, month))
-      .filter(
-        (round) => round.period === periodOf(today) || round.period === wanted || round.toRead.length > 0,
-      );
-  }, [customers, terms, today, wanted]);
-  const current = rounds.find((round) => round.period === (wanted ?? period)) ?? rounds.at(-1);
-  const shown = useMemo(() => atAddress(current?.toRead ?? [], address), [current, address]);
+      .filter((round) => round.period === periodOf(today) || round.toRead.length > 0);
+  }, [customers, terms, today]);
+  const current = rounds.find((round) => round.period === period) ?? rounds.at(-1);
+  const shown = useMemo(() => current?.toRead.filter(livesAt(address)) ?? [], [current, address]);
   return customers && current ? { ...current, rounds, address, shown } : undefined;
 }
 
-export function useNextCustomer(period: Period, after: RoundCustomer | undefined): RoundCustomer | null {
-  return nextAfter(useTasks(period)?.shown ?? [], after);
+export function useNextCustomer(period: Period, afterId: string): RoundCustomer | null {
+  const customers = useRoundState((state) => state.customers);
+  const terms = useTerms();
+  const isOnRoute = livesAt(useStore(routeChoice).address);
+  return nextAfter(
+    customers,
+    afterId,
+    (other) => taskOf(other, terms, period) === 'toRead' && isOnRoute(other),
+  );
 }
 
 function refresh(): void {

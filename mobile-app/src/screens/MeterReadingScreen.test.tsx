@@ -48,6 +48,8 @@ const customer: RoundEntry = {
   ...sample,
   balance: 0,
   wipedAt: null,
+  searchText: '',
+  walkingKey: '',
 
   addedIn: '2027-01',
   activeSince: '2027-01',

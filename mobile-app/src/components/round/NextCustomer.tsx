@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Text } from '@/components/ui';
-import { useRoundCustomer } from '@/hooks/useRound';
+
 import { useNextCustomer } from '@/hooks/useTasks';
 import { joinFacts } from '@/lib/join-facts';
 import { openSection } from '@/lib/open-section';
@@ -16,7 +16,7 @@ type NextCustomerProps = { afterId: string; period: Period; primary: boolean };
 /** On to the next door of the round, within the address that Tasks is filtered to. */
 export function NextCustomer({ afterId, period, primary }: NextCustomerProps): ReactElement {
   const { t } = useTranslation();
-  const next = useNextCustomer(period, useRoundCustomer(afterId).data);
+  const next = useNextCustomer(period, afterId);
   const variant = primary ? 'primary' : 'secondary';
   if (!next)
     return (

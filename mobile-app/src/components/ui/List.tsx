@@ -51,7 +51,8 @@ export function List<Item>({
       keyboardShouldPersistTaps="handled"
       refreshing={pulling}
       onRefresh={pull}
-      initialNumToRender={16}
+      initialNumToRender={12}
+      windowSize={5}
       onEndReached={() => {
         if (query.hasMore && !query.error) query.loadMore?.();
       }}

@@ -35,7 +35,7 @@ export function insistence(
 export type Outlook = { usage: Usage; reviewReasons: ReviewReason[]; bill: BillPreview };
 
 /** What saving would do, by the server's own rules. Throws the `Refusal` that the server would answer with. */
-export function outlookOf({ customer, terms, moment }: Visit, entry: ReadingEntry): Outlook {
+function outlookOf({ customer, terms, moment }: Visit, entry: ReadingEntry): Outlook {
   const { usage, reviewReasons } = judgeReading(customer, terms, {
     ...entry,
     rollover: entry.rollover ?? false,

@@ -9,7 +9,7 @@ import { Sender } from './sender';
 import { type RoundState, UNLOADED } from './state';
 import { type CashItem, type Draft, ITEM_VERSION, periodOfItem, photoName } from './sync-item';
 import { type ReadingItem, SyncItem } from './sync-item';
-import { withQueue } from './with-queue';
+import { type Counted, withQueue } from './with-queue';
 
 const FIRST_RETRY_MS = 2000;
 const LONGEST_PAUSE_MS = 60_000;
@@ -21,6 +21,7 @@ export class Round {
   private readonly store: ItemStore;
   private readonly sender: Sender;
   private copy: Copy | null = null;
+  private counted: Counted | null = null;
   private lastSync: Promise<void>;
   private nextSync: Promise<void> | null = null;
   private failuresInRow = 0;
@@ -170,7 +171,7 @@ export class Round {
     const { files, account, tabs, call } = this.ports;
     // Changes are fetched against what is stored, which another tab may have moved on.
     const stored = await readCopy(files, account.utilityId, this.copy);
-    const counted = this.utilityItems().filter((item) => item.isSent);
+    const sent = this.utilityItems().filter((item) => item.isSent);
     const refreshed = await fetchCopy(call, stored);
     if (this.isStopped) return;
     this.copy = refreshed.copy;
@@ -184,7 +185,7 @@ export class Round {
     } finally {
       if (this.isClosed) await removeCopy(files);
     }
-    for (const item of counted) await this.store.remove(item);
+    for (const item of sent) await this.store.remove(item);
     tabs.announceChange();
   }
 
@@ -217,15 +218,12 @@ export class Round {
     if (this.isStopped) return;
     const { copy, state } = this;
     const items = this.visibleItems();
-    const customers = copy ? withQueue(copy, items) : UNLOADED.customers;
-    const isSame =
-      customers.size === state.customers.size &&
-      [...customers.values()].every((customer) => state.customers.get(customer.id) === customer);
+    this.counted = copy && withQueue(copy, items, this.counted);
     this.state = {
       ...state,
       ...changes,
       copy,
-      customers: isSame ? state.customers : customers,
+      customers: this.counted?.customers ?? UNLOADED.customers,
       waiting: items.filter((item) => !item.isSent),
       cash: new Map([
         ...state.cash,

@@ -1,12 +1,20 @@
 import type { RoundCustomer } from '@core/api/round';
+import { walkingKeyOf } from '@core/customer-text';
 
 import { likelyTenders } from '@/lib/cash-change';
 import { zoomOnto } from '@/lib/zoom-focus';
 
-import { atAddress, inWalkingOrder, nextAfter, roundPeriods } from './tasks';
+import { inWalkingOrder, livesAt, nextAfter, roundPeriods } from './tasks';
 
 const ADDRESSES = ['RT 10 (Barat)', 'RT 01 No. 10', 'rt 1 no. 2', 'RT 001 No. 3'];
-const doors = ADDRESSES.map((address) => ({ id: address, address, customerNo: '1' }) as RoundCustomer);
+const doors = ADDRESSES.map(
+  (address) =>
+    ({
+      id: address,
+      address,
+      walkingKey: walkingKeyOf({ address, customerNo: '1', name: '', meterNo: '' }),
+    }) as RoundCustomer,
+);
 const addressesOf = (customers: RoundCustomer[]) => customers.map(({ address }) => address);
 
 test.each([
@@ -16,15 +24,21 @@ test.each([
   ['.*', []],
   [' ', ADDRESSES],
 ])('the address filter "%s"', (filter, found) => {
-  expect(addressesOf(atAddress(doors, filter))).toEqual(found);
+  expect(addressesOf(doors.filter(livesAt(filter)))).toEqual(found);
 });
 
 test('the next door is the one after, and after the last the first that was passed by', () => {
-  const route = inWalkingOrder(doors);
-  expect(addressesOf(route)).toEqual(['rt 1 no. 2', 'RT 001 No. 3', 'RT 01 No. 10', 'RT 10 (Barat)']);
-  expect(nextAfter([route[0]!, route[3]!], route[1])).toBe(route[3]);
-  expect(nextAfter([route[0]!], route[3])).toBe(route[0]);
-  expect(nextAfter([route[0]!], route[0])).toBeNull();
+  const customers = new Map(doors.map((door) => [door.id, door]));
+  const route = ['rt 1 no. 2', 'RT 001 No. 3', 'RT 01 No. 10', 'RT 10 (Barat)'];
+  const next = (from: number, unread: number[]) =>
+    nextAfter(customers, route[from]!, ({ id }) => unread.includes(route.indexOf(id)))?.id;
+  expect(addressesOf(inWalkingOrder(customers))).toEqual(route);
+  expect([next(0, [1, 2, 3]), next(1, [0, 3]), next(3, [0, 2]), next(0, [0])]).toEqual([
+    route[1],
+    route[3],
+    route[0],
+    undefined,
+  ]);
 });
 
 test('last month is offered until the 10th', () => {

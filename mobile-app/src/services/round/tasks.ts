@@ -1,39 +1,34 @@
 import type { RoundCustomer } from '@core/api/round';
-import { foldText, searchTextOf, searchWords, walkingKeyOf } from '@core/customer-text';
+import { foldText, searchWords } from '@core/customer-text';
 import type { BillingTerms } from '@core/ledger/draft-bills';
 import { addMonths, type Day, isLastMonthOffered, type Period, periodOf } from '@core/period';
 import { closedReason } from '@core/standing';
 
-/** Folding text is slow on a cheap phone, so each customer's is folded once. */
-function once(textOf: (customer: RoundCustomer) => string): (customer: RoundCustomer) => string {
-  const texts = new WeakMap<RoundCustomer, string>();
-  return (customer) => {
-    const text = texts.get(customer) ?? textOf(customer);
-    texts.set(customer, text);
-    return text;
+type Customers = ReadonlyMap<string, RoundCustomer>;
+
+/** Several screens are mounted at once, and each would otherwise work the same thing out again. */
+function once<Key extends object, Value>(work: (key: Key) => Value): (key: Key) => Value {
+  const known = new WeakMap<Key, Value>();
+  return (key) => {
+    const value = known.get(key) ?? work(key);
+    known.set(key, value);
+    return value;
   };
 }
 
-const walkingKey = once(walkingKeyOf);
-const searchText = once(searchTextOf);
-const addressText = once(({ address }) => foldText(address).replace(/\b0+(?=\d)/g, ''));
-
-function sortedBy(
-  customers: Iterable<RoundCustomer>,
-  keyOf: (customer: RoundCustomer) => string,
-): RoundCustomer[] {
-  return Array.from(customers, (customer) => ({ customer, key: keyOf(customer) }))
-    .sort((first, second) => (first.key < second.key ? -1 : first.key > second.key ? 1 : 0))
-    .map(({ customer }) => customer);
+function sortedBy(key: 'walkingKey' | 'searchText'): (customers: Customers) => RoundCustomer[] {
+  return once((customers) =>
+    [...customers.values()].sort((first, second) =>
+      first[key] < second[key] ? -1 : first[key] > second[key] ? 1 : 0,
+    ),
+  );
 }
 
-export function inWalkingOrder(customers: Iterable<RoundCustomer>): RoundCustomer[] {
-  return sortedBy(customers, walkingKey);
-}
+export const inWalkingOrder = sortedBy('walkingKey');
+export const inNameOrder = sortedBy('searchText');
 
-export function inNameOrder(customers: Iterable<RoundCustomer>): RoundCustomer[] {
-  return sortedBy(customers, searchText);
-}
+const foldAddress = (address: string): string => foldText(address).replace(/\b0+(?=\d)/g, '');
+const addressText = once(({ address }: RoundCustomer) => foldAddress(address));
 
 export type CustomerFilter = { q?: string; status?: string; tariffId?: string };
 
@@ -47,19 +42,18 @@ export function searchCustomers(
     (customer) =>
       (!status || customer.status === status) &&
       (!tariffId || customer.tariffId === tariffId) &&
-      words.every((word) => searchText(customer).includes(word)),
+      words.every((word) => customer.searchText.includes(word)),
   );
 }
 
 /** `rt 1` finds RT 01 and RT 001, and not RT 10. */
-export function atAddress(customers: RoundCustomer[], address: string): RoundCustomer[] {
-  const wanted = foldText(address).replace(/\b0+(?=\d)/g, '');
-  if (wanted === '') return customers;
+export function livesAt(address: string): (customer: RoundCustomer) => boolean {
+  const wanted = foldAddress(address);
   const escaped = wanted.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
   const pattern = new RegExp(
     `${/^\d/.test(wanted) ? '(^|\\D)' : ''}${escaped}${/\d$/.test(wanted) ? '(?!\\d)' : ''}`,
   );
-  return customers.filter((customer) => pattern.test(addressText(customer)));
+  return (customer) => wanted === '' || pattern.test(addressText(customer));
 }
 
 export function pendingIn({ standing }: RoundCustomer, period: Period): string | null {
@@ -74,17 +68,25 @@ export function roundPeriods(today: Day): Period[] {
 
 export type Progress = { period: Period; toRead: RoundCustomer[]; doneCount: number };
 
-/** A reading that waits for review has been taken, so its meter is not visited again. */
+/** Null if the month is not theirs to be read for. A reading that waits for review has been taken, so it is done. */
+export function taskOf(
+  customer: RoundCustomer,
+  terms: BillingTerms,
+  period: Period,
+): 'toRead' | 'done' | null {
+  if (customer.status !== 'active' || customer.activeSince > period) return null;
+  const reason = closedReason(customer, terms, period);
+  if (reason) return reason === 'already_read' ? 'done' : null;
+  return pendingIn(customer, period) ? 'done' : 'toRead';
+}
+
 export function progressIn(customers: RoundCustomer[], terms: BillingTerms, period: Period): Progress {
-  const progress: Progress = { period, toRead: [], doneCount: 0 };
-  for (const customer of customers) {
-    if (customer.status !== 'active' || customer.activeSince > period) continue;
-    const reason = closedReason(customer, terms, period);
-    if (reason === 'already_read' || (reason === null && pendingIn(customer, period)))
-      progress.doneCount += 1;
-    else if (reason === null) progress.toRead.push(customer);
-  }
-  return progress;
+  const tasks = customers.map((customer) => taskOf(customer, terms, period));
+  return {
+    period,
+    toRead: customers.filter((_, place) => tasks[place] === 'toRead'),
+    doneCount: tasks.filter((task) => task === 'done').length,
+  };
 }
 
 /** The months for which this customer can be read today, the one to offer first. */
@@ -94,11 +96,19 @@ export function readablePeriods(customer: RoundCustomer, terms: BillingTerms, to
   return isLastMonthTaken ? open.reverse() : open;
 }
 
-/** The next door along from this one. After the last, the first that was passed by. */
+/** The next wanted door along from this one. After the last, the first that was passed by. */
 export function nextAfter(
-  toRead: RoundCustomer[],
-  customer: RoundCustomer | undefined,
+  customers: Customers,
+  id: string,
+  isWanted: (customer: RoundCustomer) => boolean,
 ): RoundCustomer | null {
-  const others = toRead.filter(({ id }) => id !== customer?.id);
-  return (customer && others.find((other) => walkingKey(other) > walkingKey(customer))) ?? others[0] ?? null;
+  const firstBeyond = (walkingKey: string): RoundCustomer | null => {
+    let first: RoundCustomer | null = null;
+    for (const other of customers.values()) {
+      const isNearer = other.walkingKey > walkingKey && (!first || other.walkingKey < first.walkingKey);
+      if (isNearer && other.id !== id && isWanted(other)) first = other;
+    }
+    return first;
+  };
+  return firstBeyond(customers.get(id)?.walkingKey ?? '') ?? firstBeyond('');
 }

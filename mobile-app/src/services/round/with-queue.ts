@@ -1,6 +1,6 @@
 import type { Utility } from '@core/api/accounts';
-import type { RoundCustomer, RoundEntry } from '@core/api/round';
-import type { Tariff } from '@core/api/tariffs';
+import type { RoundCustomer } from '@core/api/round';
+
 import { afterCredit } from '@core/ledger/account';
 import { receiptNumber } from '@core/receipt-number';
 import { Refusal } from '@core/refusal';
@@ -32,36 +32,52 @@ function afterItem(customer: RoundCustomer, utility: Utility, item: SyncItem): R
   return { ...customer, standing, balance: standing.account.balance };
 }
 
-type Worked = { terms: string; items: SyncItem[]; customer: RoundCustomer };
-const worked = new WeakMap<RoundEntry, Worked>();
+/** The copy with the queue counted, and what that was worked out from. */
+export type Counted = {
+  entries: Copy['customers'];
+  terms: string;
+  queued: Map<string, SyncItem[]>;
+  customers: ReadonlyMap<string, RoundCustomer>;
+};
 
-/** Where each customer stands once the queue is counted. One who has not changed stays the same object. */
-export function withQueue(copy: Copy, items: readonly SyncItem[]): Map<string, RoundCustomer> {
-  const tariffs = new Map<string, Tariff>(copy.tariffs.map((tariff) => [tariff.id, tariff]));
-  const terms = JSON.stringify([copy.tariffs, copy.utility]);
+function isSameList(first: SyncItem[] = [], second: SyncItem[] = []): boolean {
+  return first.length === second.length && first.every((item, place) => item === second[place]);
+}
+
+/** Where each customer stands once the queue is counted. Only those who differ from `last` are worked out again. */
+export function withQueue(copy: Copy, items: readonly SyncItem[], last: Counted | null): Counted {
+  const { customers: entries, tariffs, utility } = copy;
+  const terms = JSON.stringify([tariffs, utility]);
   const queued = new Map<string, SyncItem[]>();
-  for (const item of items)
-    queued.set(item.payload.customerId, [...(queued.get(item.payload.customerId) ?? []), item]);
-
-  const customers = new Map<string, RoundCustomer>();
-  for (const entry of copy.customers.values()) {
-    const own = queued.get(entry.id) ?? [];
-    const tariff = tariffs.get(entry.tariffId);
-    if (!tariff) continue;
-    let last = worked.get(entry);
-    if (
-      last?.terms !== terms ||
-      last.items.length !== own.length ||
-      last.items.some((item, at) => item !== own[at])
-    ) {
-      const customer = own.reduce((before, item) => afterItem(before, copy.utility, item), {
-        ...entry,
-        tariff,
-      });
-      last = { terms, items: own, customer };
-      worked.set(entry, last);
-    }
-    customers.set(entry.id, last.customer);
+  for (const item of items) {
+    const { customerId } = item.payload;
+    queued.set(customerId, [...(queued.get(customerId) ?? []), item]);
   }
-  return customers;
+
+  const known = last?.terms === terms ? last : null;
+  const suspects =
+    known?.entries === entries
+      ? [...queued.keys(), ...known.queued.keys()]
+      : [...entries.keys(), ...(known?.entries.keys() ?? [])];
+  const changed = new Set(
+    suspects.filter(
+      (id) =>
+        known?.entries.get(id) !== entries.get(id) || !isSameList(known?.queued.get(id), queued.get(id)),
+    ),
+  );
+  if (known && changed.size === 0) return known;
+
+  const customers = new Map(known?.customers);
+  for (const id of changed) {
+    const entry = entries.get(id);
+    const tariff = tariffs.find((candidate) => candidate.id === entry?.tariffId);
+    const own = queued.get(id) ?? [];
+    if (entry && tariff)
+      customers.set(
+        id,
+        own.reduce((before, item) => afterItem(before, utility, item), { ...entry, tariff }),
+      );
+    else customers.delete(id);
+  }
+  return { entries, terms, queued, customers };
 }
