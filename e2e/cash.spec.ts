@@ -1,4 +1,5 @@
 import { listPayments } from '@core/api/payments';
+import { randomUUID } from 'node:crypto';
 import { button, input, part } from './support/actions';
 import { takeFullAmount } from './support/round';
 import { checkScreen, expect, shown, test } from './support/test';
@@ -121,4 +122,34 @@ test('on a full phone the officer is told, and gets no receipt', async ({ page, 
   await page.evaluate(() => localStorage.removeItem('filler'));
   await takeFullAmount(page);
   await expect.poll(() => village.balance(customer.id)).toBe(25_000);
+});
+
+test('queued cash for a customer whom the server does not know cannot be discarded, only moved', async ({
+  page,
+  context,
+  village,
+  openAs,
+}) => {
+  const lost = await village.addCustomer({ openingBalance: 40_000 });
+  const again = await village.addCustomer({ name: 'Contoh Ulang', openingBalance: 40_000 });
+  await openAs(village.officer, `/collect/${lost.id}`);
+  await button(page, 'Terima tunai Rp40.000').waitFor();
+  await page.route('**/api/payments', (route) => route.abort());
+  await takeFullAmount(page);
+
+  // As after a restore from a backup that is older than this customer.
+  await context.route('**/api/payments', (route) =>
+    route.continue({ postData: route.request().postData()?.replace(lost.id, randomUUID()) }),
+  );
+  await page.unrouteAll();
+  await page.goto('/sync');
+  await expect(shown(page, /^Uang tunai tidak bisa dibuang/)).toBeVisible();
+  await expect(button(page, 'Buang')).toHaveCount(0);
+  await button(page, 'Pilih pelanggannya').click();
+  await page.getByRole('searchbox').fill('ulang');
+  await button(page, /^Contoh Ulang/).click();
+  await button(page.getByRole('dialog'), 'Kirim ulang').click();
+
+  await expect(shown(page, 'Semua sudah terkirim')).toBeVisible();
+  expect([await village.balance(lost.id), await village.balance(again.id)]).toEqual([40_000, 0]);
 });

@@ -132,6 +132,7 @@ test.each([
 
 test.each([
   ['is missing', (phone: Phone, name: string) => phone.files.delete(name)],
+  ['is given up on', (phone: Phone) => void phone.round.dropPhoto(phone.waiting[0] as ReadingItem)],
   ['is refused', (phone: Phone, name: string) => phone.files.set(name, new Blob(['no picture']))],
 ])('when its photo %s, a reading goes without it, with a note', async (_, spoil) => {
   const { unread, phone, readingsOf } = await open();

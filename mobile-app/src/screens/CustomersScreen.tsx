@@ -80,7 +80,8 @@ export function CustomersScreen(): ReactElement {
     <Screen section="customers" title={t('common.sections.customers')} scroll={false}>
       <List
         query={customers}
-        keyOf={({ id }) => id}
+        // By place, so that each letter typed rewrites the rows instead of building them anew.
+        keyOf={(_, place) => String(place)}
         renderItem={(customer) => <CustomerRow customer={customer} />}
         header={header}
         filtered={Boolean(q || status || tariffId)}

@@ -13,7 +13,7 @@ export type Pageable<Item> = Loadable<readonly Item[]> & { hasMore?: boolean; lo
 
 type ListProps<Item> = {
   query: Pageable<Item>;
-  keyOf: (item: Item) => string;
+  keyOf: (item: Item, place: number) => string;
   /** Usually a `ListRow`. The rows are joined into one card. */
   renderItem: (item: Item) => ReactElement;
   /** Scrolls with the rows: search, filters, a summary. */
