@@ -12,6 +12,7 @@ import { Client } from '../testing/client';
 import { allRows, filesIn, marksStored } from '../testing/data-bytes';
 import { markedResident } from '../testing/marked-resident';
 import { openVillage } from '../testing/open-village';
+import { Phone } from '../testing/residents';
 import { emptyStorage, openTestServer } from '../testing/test-server';
 import { signIn } from '../testing/village';
 import { backUp } from './back-up';
@@ -89,6 +90,22 @@ test('restoring an older backup repeats every kind of erasure made since', async
   expect(items.filter((item) => item.name || item.balance)).toMatchObject([
     { name: 'Tetap', status: 'active' },
   ]);
+});
+
+test('a stranger who asked for deletion does not come back with a restore', async () => {
+  const { server, village } = await openVillage();
+  const stranger = new Phone(village, '+6281377700099');
+  await stranger.photograph(135);
+  await server.services.jobs.idle();
+  const backup = await backupOf(server.env);
+  await stranger.write('HAPUS DATA');
+  await server.services.jobs.idle();
+  await server.close();
+  expect(await restore(readSettings(server.env), backup, { overwrite: true })).toMatchObject({
+    erasuresRepeated: 1,
+  });
+  expect(await marksStored(await openTestServer(server.env), ['81377700099'])).toEqual([]);
+  expect(await filesIn(join(server.env.DATA_DIR, 'photos'))).toEqual([]);
 });
 
 test('a closed utility stays closed', async () => {

@@ -8,8 +8,14 @@ import { eraseStaff } from '../features/privacy/erase-staff';
 import { openScope, type Scope, type Tx } from '../scope';
 import type { Storage } from '../storage';
 
+const TABLE_OF: Partial<Record<Erasure['kind'], 'users' | 'utilities' | 'inbound'>> = {
+  user: 'users',
+  utility: 'utilities',
+  inbox_item: 'inbound',
+};
+
 async function isInBackup({ db }: Tx, { kind, subjectId }: Erasure): Promise<boolean> {
-  const table = kind === 'user' ? 'users' : kind === 'utility' ? 'utilities' : 'customers';
+  const table = TABLE_OF[kind] ?? 'customers';
   return (
     (await db.selectFrom(table).select('id').where('id', '=', subjectId).executeTakeFirst()) !== undefined
   );

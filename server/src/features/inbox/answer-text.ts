@@ -2,7 +2,7 @@ import type { Tx } from '../../scope';
 import { enqueueReply, type ReplyKind } from '../messages/replies';
 import { resend } from '../messages/resend';
 import { recordDeletionRequest } from '../privacy/deletion-requests';
-import { doomPhotos } from '../privacy/wipe';
+import { erase } from '../privacy/erasures';
 import type { Inbound } from './intake';
 import { customersWithNumber } from './records';
 
@@ -33,20 +33,24 @@ async function resume(tx: Tx, number: string): Promise<void> {
 }
 
 /** A customer's request goes to the manager. What a stranger left in the Inbox has no books behind it, and just goes. */
-async function erase(tx: Tx, number: string): Promise<void> {
+async function askToErase(tx: Tx, number: string): Promise<void> {
   const customers = await customersWithNumber(tx, number);
   for (const { id } of customers) await recordDeletionRequest(tx, id, 'whatsapp');
-  await enqueueReply(tx, number, customers.length > 0 ? 'erasure_requested' : 'erased_stranger');
-  if (customers.length > 0) return;
+  if (customers.length > 0) {
+    await enqueueReply(tx, number, 'erasure_requested');
+    return;
+  }
 
-  const removed = await tx.db
-    .deleteFrom('inbound')
+  const items = await tx.db
+    .selectFrom('inbound')
+    .select('id')
     .where('fromNumber', '=', number)
     .where('intent', '=', 'photo')
     .where('customerId', 'is', null)
-    .returning('photoKey')
     .execute();
-  for (const { photoKey } of removed) await doomPhotos(tx, (eb) => eb('id', '=', photoKey));
+  for (const { id } of items) await erase(tx, 'inbox_item', id);
+  tx.wake('erasures');
+  await enqueueReply(tx, number, 'erased_stranger');
 }
 
 /** Any other text may be the customer number that the sender was asked for. */
@@ -70,7 +74,7 @@ async function takeAnswer(tx: Tx, { fromNumber, suggestedCustomerId }: Inbound):
 /** Acts on anything that is not a photo. */
 export async function answerText(tx: Tx, message: Inbound): Promise<void> {
   const { intent, fromNumber } = message;
-  if (intent === 'erase') return erase(tx, fromNumber);
+  if (intent === 'erase') return askToErase(tx, fromNumber);
   if (intent === 'resume') {
     await resume(tx, fromNumber);
   } else if (intent === 'stop') {

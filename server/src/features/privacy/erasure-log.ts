@@ -8,7 +8,16 @@ import { OperatorError, type Settings } from '../../settings';
 /** One erasure, as ids and a date. That is enough to repeat it, and says nothing of who it was. */
 const Erasure = z.object({
   id: z.string(),
-  kind: z.enum(['contact', 'all_but_identity', 'customer', 'write_off', 'deletion', 'user', 'utility']),
+  kind: z.enum([
+    'contact',
+    'all_but_identity',
+    'customer',
+    'write_off',
+    'deletion',
+    'inbox_item',
+    'user',
+    'utility',
+  ]),
   /** Null for the account of someone who belonged to no utility. */
   utilityId: z.string().nullable(),
   subjectId: z.string(),

@@ -8,7 +8,7 @@ import { eraseResident, wipeResidents } from './erase-resident';
 import { eraseStaff } from './erase-staff';
 import type { Erasure } from './erasure-log';
 import { OF_UTILITIES } from './personal-data';
-import { EVERY_ROW, rowsOf, wipe } from './wipe';
+import { doomPhotos, EVERY_ROW, rowsOf, wipe } from './wipe';
 
 export function hasNoAccount(customer: StandingCustomer): boolean {
   return !isOpeningLocked(customer) && customer.standing.account.balance === 0;
@@ -26,6 +26,19 @@ async function deleteResident(tx: Tx, id: string): Promise<void> {
   if (hasNoAccount(await findAnyCustomer(tx, id))) {
     await tx.db.updateTable('customers').set({ deletedAt: tx.now }).where('id', '=', id).execute();
   }
+}
+
+/** A photo from a number that is no customer's, with its inbox item and the replies that went to that number. */
+async function dropInboxItem(tx: Tx, id: string): Promise<void> {
+  const item = await tx.db
+    .deleteFrom('inbound')
+    .where('id', '=', id)
+    .where('customerId', 'is', null)
+    .returning(['photoKey', 'fromNumber'])
+    .executeTakeFirst();
+  if (!item) return;
+  await doomPhotos(tx, (eb) => eb('id', '=', item.photoKey));
+  await tx.db.deleteFrom('messages').where('toNumber', '=', item.fromNumber).execute();
 }
 
 async function closeBooks(tx: Tx): Promise<void> {
@@ -55,6 +68,7 @@ const STEPS: Record<Erasure['kind'], (tx: Tx, subjectId: string) => Promise<void
   customer: (tx, id) => eraseResident(tx, id, 'identity'),
   write_off: writeOff,
   deletion: deleteResident,
+  inbox_item: dropInboxItem,
   user: async (tx, id) => eraseStaff(acrossUtilities(tx), await findUser(tx, id), tx.now),
   utility: closeBooks,
 };
