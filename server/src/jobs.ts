@@ -61,7 +61,7 @@ export class Jobs {
   /** Waits until no job is running. */
   async idle(): Promise<void> {
     for (;;) {
-      const running = [...this.slots.values()].find((slot) => slot.running)?.running;
+      const running = [...this.slots.values()].find((slot) => slot.running !== null)?.running;
       if (!running) return;
       await running;
     }

@@ -10,7 +10,11 @@ import { usePagedQuery } from '@/hooks/useApiQuery';
 
 export function RunsScreen(): ReactElement {
   const { t } = useTranslation();
-  const runs = usePagedQuery(listRuns, {}, { pollMs: (page) => runPollMs(page?.items ?? []) });
+  const runs = usePagedQuery(
+    listRuns,
+    { query: { limit: 12 } },
+    { pollMs: (page) => runPollMs(page?.items ?? []) },
+  );
   const upcoming = runs.firstPage?.upcoming;
   return (
     <Screen section="runs" title={t('common.sections.runs')} scroll={false}>

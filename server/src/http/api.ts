@@ -72,7 +72,7 @@ export class Api {
     action: (tx: Tx, call: Call<E>) => Promise<Answer<E>>,
   ): void {
     this.add(endpoint, (call) => (call.scope as Scope).write((tx) => action(tx, call)));
-    this.add<Endpoint>(previewOf(endpoint) as Endpoint, (untyped) => {
+    this.add<Endpoint>(previewOf(endpoint), (untyped) => {
       const call = untyped as unknown as Call<E>;
       return effectOf(call.scope as Scope, (tx) => action(tx, call));
     });

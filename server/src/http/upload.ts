@@ -29,7 +29,8 @@ export async function receiveUpload<Fields extends z.ZodObject>(
   const limits = { fileSize: maxBytes, files: 1, fields: 20, fieldSize: 16 * 1024 };
   const { files, values } = await request
     .saveRequestFiles({ tmpdir: folder, limits })
-    .catch((error: FastifyError) => {
+    .catch((cause: unknown) => {
+      const error = cause as FastifyError;
       if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw new Refusal(refusal);
       // Only a failed system call, such as a write to a full disk, is the server's fault.
       throw 'syscall' in error ? error : new Refusal('invalid');

@@ -19,7 +19,15 @@ export interface Reply {
   body: unknown;
 }
 
-function formOf({ fields, file, fileName }: Request<Endpoint>): FormData {
+function formOf({
+  fields,
+  file,
+  fileName,
+}: {
+  fields?: unknown;
+  file?: Uint8Array;
+  fileName?: string;
+}): FormData {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields ?? {})) form.set(name, String(value));
   if (file) form.set('file', new Blob([new Uint8Array(file)]), fileName ?? 'upload');
@@ -58,11 +66,7 @@ export class Client {
     const stated = Object.entries(request.query ?? {}).filter(([, value]) => value !== undefined);
     const query = new URLSearchParams(stated.map(([name, value]) => [name, String(value)]));
     const path = pathOf(endpoint, request.params) + (query.size > 0 ? `?${query}` : '');
-    return this.send(
-      endpoint.method,
-      path,
-      endpoint.upload ? formOf(request as Request<Endpoint>) : request.body,
-    );
+    return this.send(endpoint.method, path, endpoint.upload ? formOf(request) : request.body);
   }
 
   /** The answer to a call that must succeed. */
