@@ -26,7 +26,12 @@ async function savePictures(page: Page, folder: string, name: string): Promise<v
 /** Fails on a serious accessibility fault in what is on screen. */
 export async function checkScreen(page: Page, name: string): Promise<void> {
   if (process.env.SCREENSHOTS) await savePictures(page, process.env.SCREENSHOTS, name);
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  // Loading axe and describing what passes take longer than the checks do, so neither is done without need.
+  const isLoaded = await page.evaluate(() => 'axe' in window && frames.length === 0);
+  const { violations } = await new AxeBuilder({ page, axeSource: isLoaded ? ';' : undefined })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   const faults = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
