@@ -31,7 +31,15 @@ export const utility: Utility = {
 
 export function userWith(role: Role): User {
   const id = `00000000-0000-4000-8000-00000000000${role === 'manager' ? 2 : 3}`;
-  return { id, utilityId: utility.id, name: 'Staf Contoh', email: `${role}@example.com`, role, active: true };
+  return {
+    id,
+    authSubject: id,
+    utilityId: utility.id,
+    name: 'Staf Contoh',
+    email: `${role}@example.com`,
+    role,
+    active: true,
+  };
 }
 
 export type SeenRequest = { url: string; query: unknown; body: unknown; authorization: unknown };

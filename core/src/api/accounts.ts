@@ -7,6 +7,8 @@ export type Role = z.infer<typeof Role>;
 
 export const User = z.object({
   id: z.string(),
+  /** Whom a session token stands for. The server signs people in itself, so this is their id. */
+  authSubject: z.string(),
   utilityId: z.string().nullable(),
   name: z.string(),
   email: z.string(),

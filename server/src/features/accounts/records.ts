@@ -5,6 +5,7 @@ import type { Row } from '../../db/tables';
 export function toUser(row: Row<'users'>): StaffMember {
   return {
     ...row,
+    authSubject: row.id,
     email: row.email ?? row.invitedEmail ?? '',
     active: row.active === 1,
     isInvited: row.invitedEmail !== null,

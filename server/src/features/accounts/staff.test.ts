@@ -37,7 +37,7 @@ test('an invitation is mailed, listed, and taken up by signing in', async () => 
   const email = 'budi@contoh.example';
   expect(await manager.attempt(inviteUser, { body })).toMatchObject({
     status: 201,
-    body: { ...body, email },
+    body: { ...body, email, authSubject: body.id },
   });
   expect(server.services.standIns!.mailer.sent.at(-1)).toMatchObject({
     to: email,
