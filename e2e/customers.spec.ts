@@ -86,3 +86,14 @@ test('leaving a form asks first, by the Back button, the sidebar or the browser'
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page).toHaveURL('/tariffs');
 });
+
+test('what came over from the book is named as debt or as credit', async ({ page, village, openAs }) => {
+  const owing = await village.addCustomer({ openingBalance: 40_000 });
+  const ahead = await village.addCustomer({ openingBalance: -10_000 });
+  await openAs(village.officer, `/customers/${owing.id}`);
+  // Once in what is owed, and once in the statement.
+  await expect(shown(page, 'Tunggakan awal')).toHaveCount(2);
+  await page.goto(`/customers/${ahead.id}`);
+  await expect(shown(page, 'Kelebihan bayar awal')).toBeVisible();
+  await expect(shown(page, 'Tunggakan awal')).toHaveCount(0);
+});

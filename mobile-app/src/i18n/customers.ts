@@ -68,7 +68,8 @@ export const customers = {
     balance: ['Sisa {{amount, rupiah}}', 'Owed {{amount, rupiah}}'],
     reversed: ['Dibatalkan', 'Reversed'],
     kinds: {
-      opening: ['Saldo awal', 'Opening balance'],
+      opening: ['Tunggakan awal', 'Opening debt'],
+      openingCredit: ['Kelebihan bayar awal', 'Opening credit'],
       bill: ['Tagihan', 'Bill'],
       payment: ['Pembayaran', 'Payment'],
       adjustment: ['Penyesuaian', 'Adjustment'],

@@ -27,9 +27,10 @@ function Line({ line, history }: { line: StatementLine; history: CustomerHistory
   const bill = line.kind === 'bill' ? history.bills.find(({ id }) => id === line.id) : undefined;
   const payment = line.kind === 'payment' ? history.payments.find(({ id }) => id === line.id) : undefined;
   const href = bill ? (`/bills/${bill.id}` as const) : payment && (`/receipts/${payment.id}` as const);
+  const kind = line.kind === 'opening' && line.amount < 0 ? 'openingCredit' : line.kind;
   return (
     <ListRow
-      title={bill ? t('bills.title', { period: bill.period }) : t(`customers.statement.kinds.${line.kind}`)}
+      title={bill ? t('bills.title', { period: bill.period }) : t(`customers.statement.kinds.${kind}`)}
       subtitle={joinFacts(
         format.day(line.day),
         bill?.basis === 'read' && t('common.m3', { value: bill.usageM3 }),
