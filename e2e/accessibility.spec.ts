@@ -29,7 +29,7 @@ const SHOWS = {
   '/inbox': STRANGER,
   '/inbox/[id]': '70%',
   '/officers': 'Petugas Contoh',
-  '/reports': 'Petugas Contoh',
+  '/reports': /^20\s?(rb|k)$/,
   '/import': 'xlsx',
   '/more': /Penagihan|Billing/,
   '/settings': '@contoh.example',

@@ -28,7 +28,7 @@ export function StatCard(props: StatCardProps): ReactElement {
         </Text>
         {icon && <Icon as={icon} color="hint" />}
       </View>
-      <View>
+      <View className="mt-auto">
         <Text variant={compact ? 'amount' : 'figure'} tone={tone}>
           {value}
         </Text>
