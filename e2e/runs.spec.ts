@@ -28,7 +28,7 @@ test('the run at 00:05 on the 1st bills and sends to the three active customers,
   );
   await expect(button(page, 'Jalankan sekarang')).toHaveCount(0);
   await checkScreen(page, 'run');
-  expect(await village.anyone.call(listSentMessages)).toHaveLength(3);
+  expect((await village.anyone.call(listSentMessages)).items).toHaveLength(3);
 });
 
 test('months missed in downtime are made up, and one that could not finish is run from its alert', async ({

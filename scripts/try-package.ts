@@ -36,7 +36,7 @@ async function billAndPay(url: string, picture: Buffer): Promise<void> {
   await village.read(id, photo.ocrValue, { source: 'officer', photoKey: photo.photoKey, note: null });
   assert.equal(await village.balance(id), 40_000);
   await village.setClock(await village.now());
-  const [message] = await village.anyone.call(listSentMessages, { query: { to: whatsapp } });
+  const [message] = (await village.anyone.call(listSentMessages, { query: { to: whatsapp } })).items;
   assert.match(message?.text ?? '', /Rp40\.000/);
 
   await village.pay(id, 40_000);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { id, period } from './fields';
+import { id, pageOf, paging, period } from './fields';
 
 /** Why the server cannot send a customer anything. */
 export const Unreachable = z.enum(['no_number', 'opted_out', 'not_set_up']);
@@ -73,8 +73,8 @@ export const listSentMessages = endpoint({
   path: '/stand-ins/whatsapp',
   access: 'public',
   summary: 'What the fake WhatsApp has sent, oldest first',
-  query: z.object({ to: standInNumber.optional() }),
-  response: z.array(z.object({ to: z.string(), text: z.string() })),
+  query: paging.extend({ to: standInNumber.optional() }),
+  response: pageOf(z.object({ to: z.string(), text: z.string() })),
 });
 
 export const sendAsResident = endpoint({

@@ -16,6 +16,13 @@ beforeAll(() => {
 
 const startTwo = (stage) => Promise.all([startOn(stage), startOn(stage)]);
 
+async function allSent(client, cursor?: string) {
+  const { items, next } = await client.call(listSentMessages, {
+    query: { limit: 500, ...(cursor && { cursor }) },
+  });
+  return next ? [...items, ...(await allSent(client, next))] : items;
+}
+
 test('two servers that start together on an empty database both come up', async () => {
   for (const { url } of await startTwo({ env: await emptyStorage(), token: null })) {
     expect((await new Client(url).attempt(getHealth)).status).toBe(200);
@@ -36,7 +43,7 @@ test('between two servers each bill is issued once and each message sent once', 
     ['done', 2000, 0],
   ]);
 
-  const [first, second] = await Promise.all(servers.map(({ manager }) => manager.call(listSentMessages)));
+  const [first, second] = await Promise.all(servers.map(({ manager }) => allSent(manager)));
   expect(first.length, 'both took part').toBeGreaterThan(0);
   expect(second.length, 'both took part').toBeGreaterThan(0);
   expect(first.length + second.length).toBe(4000);

@@ -34,8 +34,9 @@ export class Phone {
 
   /** Oldest first. */
   async received(): Promise<string[]> {
-    const sent = await this.village.anyone.call(listSentMessages, { query: { to: this.number } });
-    return sent.map(({ text }) => text);
+    const query = { to: this.number, limit: 500 };
+    const { items } = await this.village.anyone.call(listSentMessages, { query });
+    return items.map(({ text }) => text);
   }
 
   /** The path of the link in the newest message that has one. */

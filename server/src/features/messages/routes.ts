@@ -7,6 +7,7 @@ import {
 } from '@core/api/messages';
 import { toE164 } from '@core/phone';
 import type { Feature } from '../../http/api';
+import { slicePage } from '../../http/paging';
 import { siteOf } from '../channels/site';
 import { SEND_JOB } from './enqueue';
 import { billMessage, outboxOf, resend, retryFailed } from './resend';
@@ -30,8 +31,10 @@ export const messages: Feature = (api, services) => {
   api.add(listSentMessages, async ({ query }) => {
     await jobs.drain(SEND_JOB);
     const wanted = query.to && (toE164(query.to) ?? query.to);
-    return standIns.whatsapp.sent
-      .filter(({ to }) => !wanted || to === wanted)
-      .map(({ to, text }) => ({ to, text }));
+    const sent = standIns.whatsapp.sent.filter(({ to }) => !wanted || to === wanted);
+    return slicePage(
+      sent.map(({ to, text }) => ({ to, text })),
+      query,
+    );
   });
 };

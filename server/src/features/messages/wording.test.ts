@@ -52,11 +52,15 @@ describe('what a resident is sent', () => {
     const { village, id } = await openVillage();
     await village.read(id, 135);
     for (const to of ['+6281200000001', '6281200000001', '081200000001']) {
-      expect((await village.anyone.send('GET', `/stand-ins/whatsapp?to=${to}`)).body).toMatchObject([
-        { to: NUMBER },
-      ]);
+      expect((await village.anyone.send('GET', `/stand-ins/whatsapp?to=${to}`)).body).toMatchObject({
+        items: [{ to: NUMBER }],
+        next: null,
+      });
     }
-    expect((await village.anyone.send('GET', '/stand-ins/whatsapp?to=081299')).body).toEqual([]);
+    expect((await village.anyone.send('GET', '/stand-ins/whatsapp?to=081299')).body).toEqual({
+      items: [],
+      next: null,
+    });
   });
 
   it('keeps a name with line breaks, formatting marks or placeholders as one line of text', () => {

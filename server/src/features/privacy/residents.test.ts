@@ -29,7 +29,7 @@ test('a customer with no bills, payments or balance is deleted, and their number
   expect((await village.manager.call(listCustomers)).items).toEqual([]);
   expect(await marksStored(server, ['Contoh 0001', NUMBER, 'M-0001'])).toEqual([]);
   expect(await filesIn(join(server.env.DATA_DIR, 'photos'))).toEqual([]);
-  expect(await village.anyone.call(listSentMessages)).toEqual([]);
+  expect((await village.anyone.call(listSentMessages)).items).toEqual([]);
   expect((await village.addCustomer({ customerNo: '0001' })).customerNo).toBe('0001');
 });
 
@@ -51,12 +51,12 @@ test('a debt needs a choice, and writing it off leaves billed and received as th
   const params = { id };
   await village.read(id, 135);
   await village.pay(id, 15_000);
-  const sentBefore = (await village.anyone.call(listSentMessages)).length;
+  const sentBefore = (await village.anyone.call(listSentMessages)).items.length;
   expect(await manager.refusal(eraseCustomer, { params })).toMatchObject({
     code: 'has_debt',
     balance: 25_000,
   });
-  expect(await village.anyone.call(listSentMessages)).toHaveLength(sentBefore);
+  expect((await village.anyone.call(listSentMessages)).items).toHaveLength(sentBefore);
 
   await manager.call(eraseCustomer, { params, body: { debt: 'write_off' } });
   const erased = await manager.call(getCustomer, { params });
@@ -67,7 +67,7 @@ test('a debt needs a choice, and writing it off leaves billed and received as th
     await manager.call(eraseCustomer, { params, body });
     expect(await manager.call(getCustomer, { params })).toEqual(erased);
   }
-  expect(await village.anyone.call(listSentMessages)).toHaveLength(sentBefore + 1);
+  expect((await village.anyone.call(listSentMessages)).items).toHaveLength(sentBefore + 1);
 });
 
 test('credit is never written off, and its refund ends the erasure', async () => {
@@ -140,7 +140,7 @@ test('a number that is shared stays on the other customer, and unmatched photos 
 
   expect((await village.manager.call(listInbox)).items).toMatchObject([{ fromNumber: '+6281999000111' }]);
   await village.read(other.id, 135);
-  const sent = await village.anyone.call(listSentMessages, { query: { to: NUMBER } });
+  const sent = (await village.anyone.call(listSentMessages, { query: { to: NUMBER } })).items;
   expect(sent.at(-1)?.text).toContain('Rp40.000');
 });
 

@@ -101,10 +101,10 @@ test('closing a utility erases everyone in it, stops its billing, and spares its
   expect(await filesIn(join(server.env.DATA_DIR, 'photos'))).toEqual([]);
   expect(await village.officer.refusal(getMe)).toMatchObject({ status: 401 });
 
-  const sentBefore = (await village.anyone.call(listSentMessages)).length;
+  const sentBefore = (await village.anyone.call(listSentMessages)).items.length;
   await neighbour.setClock('2027-04-02');
   expect((await allRows(server)).bills.filter((bill) => bill.customerId === id)).toHaveLength(2);
-  expect((await village.anyone.call(listSentMessages)).slice(sentBefore)).toMatchObject([
+  expect((await village.anyone.call(listSentMessages)).items.slice(sentBefore)).toMatchObject([
     { to: kept.whatsapp },
   ]);
 });
