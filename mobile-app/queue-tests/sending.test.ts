@@ -32,6 +32,19 @@ test('cash is stored before it is sent, and only tries after the receipt say `qu
   expect([await village.balance(owing), phone.keys.size]).toEqual([0, 0]);
 });
 
+test('a try that gets no answer leaves the customers as they are, so no screen is drawn again', async () => {
+  const { owing, phone } = await open();
+  phone.network = noAnswer;
+  await phone.pay(owing, 15_000);
+  await phone.round.sync();
+  const { customers, waiting } = phone.round.state;
+  await phone.round.sync();
+
+  expect(phone.round.state.waiting[0]?.attempts).toBe((waiting[0]?.attempts ?? 0) + 1);
+  expect(phone.round.state.customers).toBe(customers);
+  expect(customers.get(owing)?.balance).toBe(25_000);
+});
+
 test('a refusal before the receipt takes the cash back off the queue', async () => {
   const { village, owing, phone } = await open();
   await village.pay(owing, 40_000);

@@ -8,12 +8,13 @@ export function useHeld<Value>(
   live: Value,
 ): [Value, <Result>(save: () => Promise<Result>) => Promise<Result>] {
   const [held, setHeld] = useState<{ value: Value } | null>(null);
+  const value = held ? held.value : live;
   const whileHeld = <Result>(save: () => Promise<Result>): Promise<Result> => {
-    setHeld({ value: live });
+    setHeld({ value });
     return save().catch((error: unknown) => {
       setHeld(null);
       throw error;
     });
   };
-  return [held ? held.value : live, whileHeld];
+  return [value, whileHeld];
 }

@@ -85,7 +85,7 @@ export function useReadingForm({ customer, period, photo, save }: ReadingFormOpt
       save(draftReading(newId(), visitTo(customer), entryWith(value, values)), read),
   });
 
-  const { values } = form;
+  const { values, set } = form;
   const value = valueOf(values);
   const valid = meterValue.safeParse(value).data;
   const judged = valid === undefined ? null : outlookOrRefusal(visitTo(customer), entryWith(valid, values));
@@ -97,8 +97,8 @@ export function useReadingForm({ customer, period, photo, save }: ReadingFormOpt
     photoReading,
     previous,
     outlook: judged instanceof Refusal ? null : judged,
-    valueField: { value, error, onChange: (typed) => form.set({ value: typed, isAided: wasAided(values) }) },
+    valueField: { value, error, onChange: (typed) => set({ value: typed, isAided: wasAided(values) }) },
     offersInsisting: value !== null && value < previous && (values.insists || error !== undefined),
-    clearValue: () => form.set({ ...UNTOUCHED, note: values.note }),
+    clearValue: () => set({ ...UNTOUCHED, note: values.note }),
   };
 }

@@ -44,7 +44,7 @@ function Collect({ customer: live, round }: CollectProps): ReactElement {
       <CollectForm
         customer={customer}
         method={qrisFor ? 'qris' : 'cash'}
-        onMethod={(method) => setQrisFor(method === 'qris' ? live : null)}
+        onMethod={(method) => setQrisFor(method === 'qris' ? customer : null)}
         onCash={takeCash}
         onQrisPaid={openReceipt}
       />

@@ -2,7 +2,7 @@ import { CustomerStatus } from '@core/api/customers';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +14,7 @@ import { useSession } from '@/hooks/useSession';
 import { useTariffs } from '@/hooks/useTariffs';
 
 /** Searches the device's copy of the customers, so it answers at once and with no signal. */
-export function CustomersScreen(): ReactElement {
+function CustomerList(): ReactElement {
   const { t } = useTranslation();
   const { isManager } = useSession();
   const [q, setQ] = useState('');
@@ -22,7 +22,7 @@ export function CustomersScreen(): ReactElement {
   const [tariffId, setTariffId] = useState('');
   const tariffs = useTariffs(isManager).data ?? [];
   const customers = useRoundCustomers({
-    q: useDeferredValue(q),
+    q,
     status: status || undefined,
     tariffId: tariffId || undefined,
   });
@@ -77,22 +77,30 @@ export function CustomersScreen(): ReactElement {
   );
 
   return (
+    <List
+      query={customers}
+      // By place, so that each letter typed rewrites the rows instead of building them anew.
+      keyOf={(_, place) => String(place)}
+      renderItem={(customer) => <CustomerRow customer={customer} />}
+      header={header}
+      searchesAsTyped
+      filtered={Boolean(q || status || tariffId)}
+      empty={
+        <EmptyState
+          icon={Users}
+          title={t('customers.none')}
+          message={t(isManager ? 'customers.noneForManager' : 'customers.noneForOfficer')}
+        />
+      }
+    />
+  );
+}
+
+export function CustomersScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
     <Screen section="customers" title={t('common.sections.customers')} scroll={false}>
-      <List
-        query={customers}
-        // By place, so that each letter typed rewrites the rows instead of building them anew.
-        keyOf={(_, place) => String(place)}
-        renderItem={(customer) => <CustomerRow customer={customer} />}
-        header={header}
-        filtered={Boolean(q || status || tariffId)}
-        empty={
-          <EmptyState
-            icon={Users}
-            title={t('customers.none')}
-            message={t(isManager ? 'customers.noneForManager' : 'customers.noneForOfficer')}
-          />
-        }
-      />
+      <CustomerList />
     </Screen>
   );
 }

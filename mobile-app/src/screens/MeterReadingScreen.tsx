@@ -1,10 +1,10 @@
 import type { Photo as FoundPhoto } from '@core/api/readings';
 import type { RoundCustomer } from '@core/api/round';
-import { periodOf } from '@core/period';
+import { type Period, periodOf } from '@core/period';
 import { closedReason } from '@core/standing';
 import { useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AfterReading } from '@/components/round/AfterReading';
@@ -30,6 +30,11 @@ function MeterReading({ customer }: { customer: RoundCustomer }): ReactElement {
   const [photo, setPhoto] = useState<MeterPhoto | null>(null);
   const [saved, setSaved] = useState<Saved | null>(null);
   useEffect(() => photo?.release, [photo]);
+  // Kept apart from the live customer, who changes during a save, so that the form is not drawn again then.
+  const periods = useMemo((): [Period, ...Period[]] | null => {
+    const [first, ...others] = before.erasedAt ? [] : readablePeriods(before, terms, today);
+    return first === undefined ? null : [first, ...others];
+  }, [before, terms, today]);
 
   if (saved) {
     return (
@@ -47,8 +52,7 @@ function MeterReading({ customer }: { customer: RoundCustomer }): ReactElement {
     );
   }
 
-  const [first, ...others] = before.erasedAt ? [] : readablePeriods(before, terms, today);
-  if (first === undefined) {
+  if (!periods) {
     const period = periodOf(today);
     const reason = closedReason(customer, terms, period) ?? 'customer_erased';
     return (
@@ -60,7 +64,7 @@ function MeterReading({ customer }: { customer: RoundCustomer }): ReactElement {
   return (
     <TakeReading
       customer={before}
-      periods={[first, ...others]}
+      periods={periods}
       photo={photo}
       onPhoto={setPhoto}
       onSave={(draft, found) =>

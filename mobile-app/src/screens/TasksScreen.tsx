@@ -44,6 +44,7 @@ export function TasksScreen(): ReactElement {
       keyOf={({ id }) => id}
       renderItem={(customer) => <TaskRow customer={customer} />}
       header={tasks && <TasksHeader tasks={tasks} />}
+      searchesAsTyped
       filtered={Boolean(tasks?.toRead.length)}
       empty={
         <EmptyState

@@ -57,10 +57,12 @@ export function CollectForm({
     toInput: (values) => ({ ...values, amount: amountOf(values) }),
     onSubmit: ({ amount, tendered }) => onCash(amount, (tendered ?? amount) - amount),
   });
-  const typed = amountOf(form.values);
+  // Taken off the form, which changes as a save starts, so that the fields are not drawn again then.
+  const { values, set } = form;
+  const typed = amountOf(values);
   const amount = typed !== null && typed > 0 && typed <= balance ? typed : null;
   const isTooMuch = typed !== null && typed > balance;
-  const shortBy = (amount ?? 0) - (form.values.tendered ?? Infinity);
+  const shortBy = (amount ?? 0) - (values.tendered ?? Infinity);
   const tenderError = form.errorAt('tendered');
   const label = amount ? t('round.collect.saveAmount', { amount }) : t('round.collect.save');
 
@@ -101,7 +103,7 @@ export function CollectForm({
         label={t('round.collect.amount')}
         hint={amount && amount < balance ? t('round.collect.left', { amount: balance - amount }) : undefined}
         value={typed}
-        onChange={(value) => form.set({ amount: value })}
+        onChange={(value) => set({ amount: value })}
         error={isTooMuch ? codeText('overpayment', { balance }) : form.errorAt('amount')}
       />
       {amount !== null && method === 'qris' && (
@@ -110,8 +112,8 @@ export function CollectForm({
       {amount !== null && method === 'cash' && (
         <Tender
           amount={amount}
-          {...form.field('tendered')}
-          value={form.values.tendered}
+          value={values.tendered}
+          onChange={(tendered) => set({ tendered })}
           error={tenderError && shortBy > 0 ? t('round.collect.short', { amount: shortBy }) : tenderError}
         />
       )}

@@ -40,10 +40,11 @@ export function TakeReading({ customer, periods, photo, onPhoto, onSave }: TakeR
     photo,
     save: onSave,
   });
+  const { clearValue } = state;
   const hasCamera = access !== 'denied' && !isCameraBroken;
 
   const accept = (taken: MeterPhoto): void => {
-    state.clearValue();
+    clearValue();
     onPhoto(taken);
     setWantsCamera(false);
   };

@@ -21,6 +21,8 @@ type ListProps<Item> = {
   empty: ReactNode;
   /** A search or filter is set, so no rows means "no match" rather than "none yet". */
   filtered?: boolean;
+  /** Each letter typed in the header redraws the rows, so until the list is scrolled it keeps few beyond those in view. */
+  searchesAsTyped?: boolean;
 };
 
 /** A virtualised list with all its states. It does the scrolling, so its `Screen` takes `scroll={false}`. */
@@ -31,11 +33,13 @@ export function List<Item>({
   header,
   empty,
   filtered,
+  searchesAsTyped = false,
 }: ListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const column = usePageColumn();
   const { bottom } = useSafeAreaInsets();
   const [pulling, setPulling] = useState(false);
+  const [isAtTop, setAtTop] = useState(true);
   const items = query.data ?? [];
 
   const pull = (): void => {
@@ -52,7 +56,8 @@ export function List<Item>({
       refreshing={pulling}
       onRefresh={pull}
       initialNumToRender={12}
-      windowSize={5}
+      windowSize={searchesAsTyped && isAtTop ? 2 : 5}
+      onScroll={searchesAsTyped ? ({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < 1) : undefined}
       onEndReached={() => {
         if (query.hasMore && !query.error) query.loadMore?.();
       }}

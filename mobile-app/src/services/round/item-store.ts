@@ -24,7 +24,8 @@ export class ItemStore {
   /** Every account's items, oldest first. */
   all(): SyncItem[] {
     return [...this.known.values()]
-      .flatMap(({ item }) => item ?? [])
+      .map(({ item }) => item)
+      .filter((item) => item !== null)
       .sort((first, second) => first.order - second.order);
   }
 

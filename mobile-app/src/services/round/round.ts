@@ -219,16 +219,15 @@ export class Round {
     const { copy, state } = this;
     const items = this.visibleItems();
     this.counted = copy && withQueue(copy, items, this.counted);
+    const cash = new Map(state.cash);
+    for (const item of items) if (item.kind === 'payment') cash.set(item.id, item);
     this.state = {
       ...state,
       ...changes,
       copy,
       customers: this.counted?.customers ?? UNLOADED.customers,
       waiting: items.filter((item) => !item.isSent),
-      cash: new Map([
-        ...state.cash,
-        ...items.flatMap((item) => (item.kind === 'payment' ? [[item.id, item] as const] : [])),
-      ]),
+      cash,
       unreadableCount: this.store.unreadableCount(),
     };
     this.onChange(this.state);

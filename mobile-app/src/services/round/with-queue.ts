@@ -5,6 +5,7 @@ import { afterCredit } from '@core/ledger/account';
 import { receiptNumber } from '@core/receipt-number';
 import { Refusal } from '@core/refusal';
 import type { Standing } from '@core/standing';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Copy } from './copy';
 import { entryOf, momentOfItem, outlookOrRefusal } from './drafts';
@@ -40,8 +41,13 @@ export type Counted = {
   customers: ReadonlyMap<string, RoundCustomer>;
 };
 
+/** With no signal, every try to send changes an item's `attempts`, and that moves no balance. */
+function countsAlike(first: SyncItem, second: SyncItem | undefined): boolean {
+  return first === second || shallow<unknown>({ ...first, attempts: 0 }, { ...second, attempts: 0 });
+}
+
 function isSameList(first: SyncItem[] = [], second: SyncItem[] = []): boolean {
-  return first.length === second.length && first.every((item, place) => item === second[place]);
+  return first.length === second.length && first.every((item, place) => countsAlike(item, second[place]));
 }
 
 /** Where each customer stands once the queue is counted. Only those who differ from `last` are worked out again. */
@@ -65,7 +71,7 @@ export function withQueue(copy: Copy, items: readonly SyncItem[], last: Counted 
         known?.entries.get(id) !== entries.get(id) || !isSameList(known?.queued.get(id), queued.get(id)),
     ),
   );
-  if (known && changed.size === 0) return known;
+  if (known && changed.size === 0) return { ...known, entries, queued };
 
   const customers = new Map(known?.customers);
   for (const id of changed) {
