@@ -79,9 +79,10 @@ TEST_DECOYS = (decoys.receipt, decoys.advert, decoys.number_plate, decoys.digita
 
 def _meter(example: Example) -> Subject:
     while True:
-        subject = draw_meter(example.wheels)
+        subject = draw_meter(example.wheels, worn=False)
         counter = subject.counter
-        if counter and example.style(counter.style):
+        is_round = subject.outline[int(MIDDLE[1] - 0.95 * subject.radius), int(MIDDLE[0])]
+        if counter and is_round and example.style(counter.style):
             break
     if example.on_glass == "drops":
         wear.drops(subject.picture, counter.window.centre)
@@ -95,7 +96,7 @@ def _meter(example: Example) -> Subject:
 def _snapshot(subject: Subject, side: int, close_up: bool = False) -> Pixels:
     focus, scale = MIDDLE, side / 700
     if close_up and subject.counter:
-        focus, scale = subject.counter.window.centre, 0.72 * side / subject.counter.window.width
+        focus, scale = subject.counter.window.centre, 0.64 * side / subject.counter.window.width
     view = viewpoint(focus, (side / 2, side / 2), scale, dice.normal(0, 0.12), slant=0.06)
     background = ground(side)
     x, y = project(view, [MIDDLE])[0]

@@ -84,7 +84,7 @@ def _focus(picture: Pixels, softness: float) -> Pixels:
 
 
 def _expose(picture: Pixels) -> Pixels:
-    exposure = spread(0.5, 1.35) if chance(0.8) else spread(0.14, 0.5)
+    exposure = spread(0.5, 1.35) if chance(0.86) else spread(0.14, 0.5)
     warmth = between(0, 1)
     cast = weighted(
         (57, (1.0, 1.0, 1.0)),
@@ -106,9 +106,9 @@ def _expose(picture: Pixels) -> Pixels:
 def photograph(drawing: Pixels, softness: float) -> Pixels:
     """`softness` scales the blur, which must shrink with the digits."""
     picture = drawing.astype(np.float32)
-    if chance(0.3):
+    if chance(0.2):
         crust(picture, colours.dirt())
-    if chance(0.35):
+    if chance(0.28):
         fog(picture)
     _light(picture)
     photo = _expose(_focus(picture, softness))

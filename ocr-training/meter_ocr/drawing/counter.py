@@ -76,7 +76,11 @@ def _markings(picture: Pixels, outer: Box, style: WheelStyle, colour: Colour) ->
         beside = (outer.right + width / 2 + style.pitch * between(0.05, 0.5), middle + height * between(-0.2, 0.3))
         below = (outer.right - style.pitch * between(-0.5, 1.5), outer.bottom + height / 2)
         stamp(picture, unit, beside if chance(0.7) else below, colour)
-    if chance(0.3):
+    if chance(0.08):
+        badge = Box.around((outer.x - style.pitch * between(0.75, 1.1), middle), style.pitch * 1.3, size * 1.6)
+        rectangle(picture, badge, colour)
+        stamp(picture, typeset(pick("MWABRS"), size * 0.6), badge.centre, grey(180, 255))
+    elif chance(0.3):
         mounting = typeset(pick("HVAB"), size * between(0.5, 0.9))
         x = outer.x - mounting.shape[1] / 2 - style.pitch * between(0.15, 0.8)
         stamp(picture, mounting, (x, middle + size * between(-0.2, 0.2)), colour)

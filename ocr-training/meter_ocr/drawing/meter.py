@@ -109,7 +109,9 @@ def _furnish(subject: Subject, layout: DialLayout, pointer_dials: int, lines: in
         _print_anywhere(subject, layout, typeset(text, size, pick((0, 0, 0, 0, 2, 6))))
 
 
-def draw_meter(wheels: list[Wheel] | None, *, cover_chance: float = 0, sparse: bool = False) -> Subject:
+def draw_meter(
+    wheels: list[Wheel] | None, *, cover_chance: float = 0, sparse: bool = False, worn: bool = True
+) -> Subject:
     """With no wheels it is a gauge that has no counter. `sparse` saves time when only the counter will be seen."""
     radius = between(195, 235)
     tinted = blend(grey(200, 250), pick((colours.anything(), colours.dirt())), between(0.2, 0.5))
@@ -125,7 +127,7 @@ def draw_meter(wheels: list[Wheel] | None, *, cover_chance: float = 0, sparse: b
         _furnish(subject, layout, whole(0, 1), whole(2, 4))
     else:
         _furnish(subject, layout, whole(0, 2) if wheels and wheels[-1].red else whole(2, 4), whole(4, 12))
-    if counter := subject.counter:
+    if worn and (counter := subject.counter):
         if chance(0.06):
             wear.sweep_needle(subject.picture, counter)
         wear.weather(subject.picture, counter.window.centre)

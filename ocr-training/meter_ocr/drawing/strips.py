@@ -68,7 +68,9 @@ def _shoot(subject: Subject, framing: Pixels) -> Strip:
         subject.picture, np.diag([2, 2, 1.0]) @ framing, size, borderMode=cv2.BORDER_REPLICATE
     )
     crop = resized(doubled, STRIP_WIDTH, STRIP_HEIGHT)
-    return Strip(photograph(from_afar(crop), softness=0.45) if chance(0.14) else photograph(crop, softness=0.72))
+    if chance(0.1):
+        return Strip(photograph(from_afar(crop), softness=0.45))
+    return Strip(photograph(crop, softness=pick((0.45, 0.55, 0.75))))
 
 
 def _label_geometry(strip: Strip, window: Box, framing: Pixels) -> None:

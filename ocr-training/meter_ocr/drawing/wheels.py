@@ -52,14 +52,24 @@ def _reshaped(glyph: Pixels) -> Pixels:
     return cv2.remap(glyph, columns.astype(np.float32), rows.astype(np.float32), cv2.INTER_LINEAR)
 
 
+def _drafted_one(stroke: int) -> Pixels:
+    """The 1 of technical lettering: a bare stem, or one with a flag so long that it nearly makes a 4 or a 7."""
+    reach, drop = whole(12, 26) * chance(0.8), whole(12, 28)
+    glyph = np.zeros((DIGIT_HEIGHT, reach + stroke + 1), np.float32)
+    top = (reach + stroke // 2, stroke // 2)
+    line(glyph, top, (top[0], DIGIT_HEIGHT), (1,), stroke)
+    line(glyph, top, (stroke / 2, drop), (1,), stroke * 0.9)
+    return glyph
+
+
 def _any_glyphs(thin: bool) -> list[Pixels]:
     """Ten digits, some borrowed from other typefaces, at a random stroke weight."""
     typeface = any_typeface()
     glyphs = [(any_typeface() if chance(0.25 if value == 1 else 0.1) else typeface).digit(value) for value in range(10)]
     if chance(0.5):
         glyphs = [_reshaped(glyph) for glyph in glyphs]
-    if chance(0.08):
-        glyphs[1] = np.ones((DIGIT_HEIGHT, whole(5, 9)), np.float32)
+    if chance(0.3):
+        glyphs[1] = _drafted_one(stroke=int(glyphs[0][DIGIT_HEIGHT // 2].sum() / 2))
     glyphs = [np.pad(glyph, GLYPH_MARGIN) for glyph in glyphs]
     inked, pen = float(glyphs[0].mean()), np.ones((3, 3), np.uint8)
     if inked > 0.26 and chance(0.6 if thin else 0.35):
@@ -72,7 +82,7 @@ def _any_glyphs(thin: bool) -> list[Pixels]:
 def any_style(pitch: int, dial: Colour) -> WheelStyle:
     digit_height = pitch * (between(0.55, 1.05) if chance(0.7) else between(0.95, 1.35))
     dark = chance(0.3)
-    slender = chance(0.45 if dark else 0.15)
+    slender = chance(0.5 if dark else 0.25)
     digit_width = min(pitch * 0.75, digit_height * (between(0.3, 0.48) if slender else between(0.4, 0.76)))
     light_ground = shade(dial, between(0.5, 1.08)) if chance(0.7) else grey(180, 255)
     black = (

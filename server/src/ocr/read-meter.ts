@@ -30,7 +30,8 @@ const LEAST_CONFIDENCE = 0.05;
 const DOUBT = 0.5;
 const WORTH_ANOTHER_LOOK = 0.02;
 const MOST_LOOKS = 2;
-const SECOND_METER = 0.3;
+/** The merit from which a sighting counts as a meter. */
+const READABLE = 0.3;
 /** How far past the end wheels the photo must go, in wheels, to show that there are no more. */
 const CLEAR_WHEELS = 1.3;
 
@@ -51,7 +52,7 @@ async function follow({ box, strength }: Candidate, read: Read): Promise<Sightin
   return { box, strip, merit: meritOf(strip, strength) };
 }
 
-/** Corrects the finder's rough boxes, and tries each both ways up. The best comes first. */
+/** Corrects the finder's rough boxes, and tries each both ways up. */
 async function sight(candidates: Candidate[], read: Read): Promise<Sighting[]> {
   const aimed: Candidate[] = [];
   for (const { box, strength } of candidates) aimed.push({ box: (await read(box)).window, strength });
@@ -59,6 +60,19 @@ async function sight(candidates: Candidate[], read: Read): Promise<Sighting[]> {
   const sightings: Sighting[] = [];
   for (const { box, strength } of distinct(aimed)) {
     for (const wayUp of [box, upsideDown(box)]) sightings.push(await follow({ box: wayUp, strength }, read));
+  }
+  return sightings;
+}
+
+/** When nothing reads well, the finder may have marked only part of the window, so larger boxes are tried. */
+async function search(candidates: Candidate[], read: Read): Promise<Sighting[]> {
+  const sightings = await sight(candidates, read);
+  if (!sightings.some(({ merit }) => merit > READABLE)) {
+    const larger = candidates.slice(0, 2).flatMap(({ box, strength }) => [
+      { box: stretched(box, 1.7, 1), strength },
+      { box: stretched(box, 1, 1.7), strength },
+    ]);
+    sightings.push(...(await sight(larger, read)));
   }
   return sightings.sort((a, b) => b.merit - a.merit);
 }
@@ -91,7 +105,7 @@ function mayBeCutOff(counter: Counter, photo: Picture): boolean {
 export async function findCounter(networks: Networks, photo: Picture): Promise<Counter | null> {
   const pyramid = pyramidOf(photo);
   const read: Read = (box) => readStrip(networks.stripReader, pyramid, box);
-  const sightings = await sight(await findWindows(networks.finder, pyramid), read);
+  const sightings = await search(await findWindows(networks.finder, pyramid), read);
   const [best] = sightings;
   if (!best) return null;
 
@@ -103,7 +117,7 @@ export async function findCounter(networks: Networks, photo: Picture): Promise<C
       box: best.box,
       verdict,
       whole: views.reduce((sum, view) => sum + view.whole, 0) / views.length,
-      hasRival: sightings.some(({ box, merit }) => merit > SECOND_METER && apart(box, best.box)),
+      hasRival: sightings.some(({ box, merit }) => merit > READABLE && apart(box, best.box)),
     }
   );
 }

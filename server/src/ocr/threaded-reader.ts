@@ -52,7 +52,7 @@ export function createMeterReader(options: ReaderOptions = {}): MeterReader {
     const giveUp = new AbortController();
     const timer = setTimeout(() => giveUp.abort(), patienceMs);
     try {
-      const [result] = await once(thread, 'message', { signal: giveUp.signal });
+      const [result]: unknown[] = await once(thread, 'message', { signal: giveUp.signal });
       return result as MeterResult | null;
     } catch (error) {
       await stopThread();
