@@ -52,8 +52,8 @@ export function createMeterReader(options: ReaderOptions = {}): MeterReader {
     const giveUp = new AbortController();
     const timer = setTimeout(() => giveUp.abort(), patienceMs);
     try {
-      const [result]: unknown[] = await once(thread, 'message', { signal: giveUp.signal });
-      return result as MeterResult | null;
+      const [result] = (await once(thread, 'message', { signal: giveUp.signal })) as [MeterResult | null];
+      return result;
     } catch (error) {
       await stopThread();
       throw error;
