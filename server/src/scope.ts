@@ -19,6 +19,8 @@ export interface View {
 }
 
 export interface Scope extends View {
+  /** Few enough customers that a cashier never waits long behind them, enough that commits cost little. */
+  chunkSize: number;
   /**
    * Runs `work` in one transaction, with the utility's books locked against every other writer.
    * Inside, use only the `Tx`: SQLite has one connection, and anything else would wait for ever.
@@ -96,7 +98,7 @@ export function openScope(
     return result;
   }
 
-  return { ...viewOf(db, utility), write };
+  return { ...viewOf(db, utility), chunkSize: database.driver.chunkSize, write };
 }
 
 /** The server's own scope on a utility, for jobs and webhooks. */

@@ -15,6 +15,8 @@ export interface Batch {
 export interface Driver {
   name: 'sqlite' | 'postgres';
   dialect: Dialect;
+  /** How many customers long work takes at once. SQLite holds up every call meanwhile, PostgreSQL only writes. */
+  chunkSize: number;
   adaptSchema(script: string): string;
   /** Tells the planner that a filter, the one on the utility, leaves many rows. */
   unselective(condition: OperationNode): OperationNode;

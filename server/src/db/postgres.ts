@@ -13,6 +13,7 @@ export function postgresDriver(connectionString: string, onError: (error: Error)
   pool.on('connect', (client) => client.on('error', onError));
   return {
     name: 'postgres',
+    chunkSize: 800,
     dialect: new PostgresDialect({ pool }),
     // Text then sorts byte by byte, as in SQLite, whatever the server's locale.
     adaptSchema: (script) => script.replace(/ text\b(?! text)/g, ' text collate "C"'),

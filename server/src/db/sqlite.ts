@@ -68,6 +68,7 @@ export function sqliteDriver(file: string): Driver {
   sqlite.pragma('temp_store = MEMORY');
   return {
     name: 'sqlite',
+    chunkSize: 250,
     dialect: new Dialect({ database: withKeptStatements(sqlite) }),
     adaptSchema: (script) => script,
     unselective: (condition) =>

@@ -62,6 +62,8 @@ export async function billCustomers(tx: Tx, period: Period, span: Span): Promise
     .select(['id', 'whatsapp', 'optedOutAt', 'tariffId', 'activeSince', 'account'])
     .where('status', '=', 'active')
     .where((eb) => eb.between('id', span.first, span.last))
+    // PostgreSQL does not carry a range across a join, and would read every standing for each chunk.
+    .where((eb) => eb.between('customerId', span.first, span.last))
     .execute();
 
   const draft = billDrafter(tx.utility, tx.today, () => newId());

@@ -8,9 +8,6 @@ import type { Row } from '../../db/tables';
 import type { Scope, Tx, View } from '../../scope';
 import { billCustomers } from './bill-customers';
 
-/** Small enough that a cashier never waits long behind one, large enough that commits cost little. */
-const CHUNK_SIZE = 500;
-
 export interface RunContext {
   log: Logger;
   stopping: AbortSignal;
@@ -97,7 +94,7 @@ async function takeChunk(
 
 /** Begins or resumes a month's run. A chunk that fails is halved until the customer at fault stands alone. */
 export async function runMonth(scope: Scope, period: Period, { log, stopping }: RunContext): Promise<void> {
-  let size = CHUNK_SIZE;
+  let size = scope.chunkSize;
   let hasMore = true;
   while (hasMore && !stopping.aborted) {
     const attempt = { customerId: '' };
@@ -108,7 +105,7 @@ export async function runMonth(scope: Scope, period: Period, { log, stopping }: 
           return billCustomers(tx, period, { first, last });
         }),
       );
-      size = Math.min(CHUNK_SIZE, size * 2);
+      size = Math.min(scope.chunkSize, size * 2);
     } catch (err) {
       if (size > 1) {
         size = Math.ceil(size / 2);
