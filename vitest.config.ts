@@ -32,6 +32,8 @@ export default defineConfig(({ mode }) => ({
     },
   },
   test: {
+    // Left alone, Vitest keeps a core for itself, which on two cores halves the pace.
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects:
